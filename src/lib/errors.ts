@@ -1,0 +1,6 @@
+/** An error whose message is written for the user and is shown unchanged. */
+export class UserError extends Error {}
+
+export function getErrorMessage(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}

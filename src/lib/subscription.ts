@@ -1,0 +1,23 @@
+export type Unsubscribe = () => void;
+
+export interface Emitter<T> {
+  emit(event: T): void;
+  subscribe(listener: (event: T) => void): Unsubscribe;
+}
+
+export function createEmitter<T = void>(): Emitter<T> {
+  const listeners = new Set<(event: T) => void>();
+
+  return {
+    emit(event) {
+      listeners.forEach(listener => listener(event));
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+
+      return () => {
+        listeners.delete(listener);
+      };
+    }
+  };
+}
