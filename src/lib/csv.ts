@@ -1,0 +1,111 @@
+import Papa from 'papaparse';
+import { parseDecimal } from './decimal';
+import { UserError } from './errors';
+
+const DELIMITERS = [',', ';', '\t'] as const;
+const MAX_ROW_COUNT_BEFORE_HEADER = 50;
+const WORKBOOK_NAME_PATTERN = /\.(xls[xmb]?|ods|numbers)$/i;
+const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
+
+export interface CsvHeader {
+  delimiter: string;
+  /** The header's cells, trimmed. */
+  cells: string[];
+  /** The offset in the text of the first character after the header's line. */
+  bodyOffset: number;
+}
+
+/** Decodes the pieces of one file in order. Throws a UserError unless it is UTF-8. */
+export function createCsvDecoder(
+  fileName: string
+): (bytes: Uint8Array, isLastPiece: boolean) => string {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+
+  return (bytes, isLastPiece) => {
+    try {
+      return decoder.decode(bytes, { stream: !isLastPiece });
+    } catch {
+      throw new UserError(
+        WORKBOOK_NAME_PATTERN.test(fileName)
+          ? 'This is a workbook, not a CSV file. Save it as “CSV UTF-8” and import that.'
+          : 'This file is not UTF-8 text: it is a workbook or uses another encoding. Save it as “CSV UTF-8” and import that.'
+      );
+    }
+  };
+}
+
+/**
+ * Finds the first row that `isHeader` accepts under any delimiter, which skips
+ * titles and blank rows. `text` may be the start of a file only.
+ */
+export function findCsvHeader(
+  text: string,
+  isHeader: (cells: string[]) => boolean
+): CsvHeader | null {
+  let header: CsvHeader | null = null;
+
+  for (const delimiter of DELIMITERS) {
+    Papa.parse<string[]>(text, {
+      delimiter,
+      preview: MAX_ROW_COUNT_BEFORE_HEADER,
+      step({ data, meta }, parser) {
+        const cells = data.map(cell => cell.trim());
+
+        if (isHeader(cells)) {
+          // A cell can contain another delimiter; the real one splits most.
+          if (cells.length > (header?.cells.length ?? 0)) {
+            header = { delimiter, cells, bodyOffset: meta.cursor };
+          }
+
+          parser.abort();
+        }
+      }
+    });
+  }
+
+  return header;
+}
+
+/**
+ * Parses the numbers of one file; null means "not a number". A file has one
+ * decimal mark: beside "0.25", the comma of "1,234" may group thousands, so a
+ * second mark throws a UserError.
+ */
+export function createCsvNumberParser(): (
+  cell: string,
+  lineNumber: number
+) => number | null {
+  let firstFraction: { mark: string; cell: string; lineNumber: number } | null =
+    null;
+
+  return (cell, lineNumber) => {
+    const value = parseDecimal(cell);
+    const mark = /[.,]/.exec(cell)?.[0];
+
+    if (value === null || mark === undefined) {
+      return value;
+    }
+
+    firstFraction ??= { mark, cell, lineNumber };
+
+    if (mark !== firstFraction.mark) {
+      throw new UserError(
+        `Line ${firstFraction.lineNumber} has “${firstFraction.cell}” and line ${lineNumber} has “${cell}”, so the decimal mark is unclear. Use one mark and no thousands separators.`
+      );
+    }
+
+    return value;
+  };
+}
+
+/** Prefixes an apostrophe to text that a spreadsheet would run as a formula. */
+export function escapeCsvText(text: string): string {
+  return FORMULA_PATTERN.test(text) ? `'${text}` : text;
+}
+
+/** The inverse of `escapeCsvText`. */
+export function unescapeCsvText(cell: string): string {
+  return cell.startsWith("'") && FORMULA_PATTERN.test(cell)
+    ? cell.slice(1)
+    : cell;
+}
