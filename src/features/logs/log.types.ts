@@ -3,8 +3,7 @@ import type { Channel } from '../../lib/channel';
 
 export const MAX_LOG_ROW_COUNT = 200_000;
 
-export const LOG_STATES = ['recording', 'complete', 'interrupted'] as const;
-export type LogState = (typeof LOG_STATES)[number];
+export type LogState = 'recording' | 'complete' | 'interrupted';
 
 /** A snapshot of a PID, or a column of an imported log. */
 export interface LogChannel extends Channel {
@@ -28,13 +27,21 @@ export interface LogSummary {
   durationMs: number;
 }
 
-export interface LogSession extends LogSummary {
+/** The user's corrections: channel indexes by the name of an analysis role. */
+export type RoleOverrides = Readonly<
+  Partial<Record<string, readonly number[]>>
+>;
+
+export interface LogDetails {
   channels: readonly LogChannel[];
   equation: string;
   calibration: Calibration | null;
   /** True when the imported time column repeated and was spread evenly. */
   isTimeRebuilt: boolean;
+  roleOverrides: RoleOverrides;
 }
+
+export type LogSession = LogSummary & LogDetails;
 
 export type NewLogSession = Pick<
   LogSession,
@@ -64,3 +71,27 @@ export interface LogColumns {
   /** Resolves to one value per entry of `timesMs`. NaN is unread. */
   readChannel(channelIndex: number): Promise<Float64Array>;
 }
+
+/** Consecutive rows of a log, by column. All arrays have the same length. */
+export interface LogBlock {
+  timesMs: Float64Array;
+  channelValues: readonly Float64Array[];
+}
+
+/** What is known of an imported log once its last row has been read. */
+export interface ImportedLog extends Pick<
+  LogSession,
+  'name' | 'startedAt' | 'channels' | 'calibration' | 'isTimeRebuilt'
+> {
+  timesMs: Float64Array;
+}
+
+/** Takes the next rows of an import, as one array per channel. */
+export type AppendChannelValues = (
+  channelValues: readonly Float64Array[]
+) => Promise<void>;
+
+/** Reads a whole log, passing its values to `append` as it goes. */
+export type ReadImportedLog = (
+  append: AppendChannelValues
+) => Promise<ImportedLog>;
