@@ -89,7 +89,10 @@ export function getDisplayConversion(
   );
 }
 
-export function convertValue(value: number, conversion: UnitConversion): number {
+export function convertValue(
+  value: number,
+  conversion: UnitConversion
+): number {
   'worklet';
 
   return value * conversion.scale + conversion.offset;

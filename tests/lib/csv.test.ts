@@ -1,5 +1,11 @@
 import fc from 'fast-check';
-import { createCsvDecoder, createCsvNumberParser, escapeCsvText, findCsvHeader, unescapeCsvText } from '../../src/lib/csv';
+import {
+  createCsvDecoder,
+  createCsvNumberParser,
+  escapeCsvText,
+  findCsvHeader,
+  unescapeCsvText
+} from '../../src/lib/csv';
 
 const isTimeHeader = cells => cells.length > 1 && cells[0] === 'Time';
 
@@ -7,26 +13,44 @@ describe('createCsvDecoder', () => {
   it('joins a character that is split across two pieces', () => {
     const decodePiece = createCsvDecoder('log.csv');
 
-    expect(decodePiece(Uint8Array.of(0xc2), false) + decodePiece(Uint8Array.of(0xb0), true)).toBe('°');
+    expect(
+      decodePiece(Uint8Array.of(0xc2), false) +
+        decodePiece(Uint8Array.of(0xb0), true)
+    ).toBe('°');
   });
 
   it('refuses Windows-1252 text', () => {
-    expect(() => createCsvDecoder('list.csv')(Uint8Array.of(0xb0, 0x43), true)).toThrow('not UTF-8');
+    expect(() =>
+      createCsvDecoder('list.csv')(Uint8Array.of(0xb0, 0x43), true)
+    ).toThrow('not UTF-8');
   });
 
   it('names a workbook as the cause', () => {
-    expect(() => createCsvDecoder('list.xlsx')(Uint8Array.of(0x50, 0x4b, 0xff), true)).toThrow('This is a workbook');
+    expect(() =>
+      createCsvDecoder('list.xlsx')(Uint8Array.of(0x50, 0x4b, 0xff), true)
+    ).toThrow('This is a workbook');
   });
 });
 
 describe('findCsvHeader', () => {
-  it.each([',', ';', '\t'])('finds a header below a title with delimiter %j', delimiter => {
-    const text = ['My log', '', `Time${delimiter} Boost (bar)`, `0${delimiter}1`].join('\r\n');
-    const header = findCsvHeader(text, isTimeHeader);
+  it.each([',', ';', '\t'])(
+    'finds a header below a title with delimiter %j',
+    delimiter => {
+      const text = [
+        'My log',
+        '',
+        `Time${delimiter} Boost (bar)`,
+        `0${delimiter}1`
+      ].join('\r\n');
+      const header = findCsvHeader(text, isTimeHeader);
 
-    expect(header).toMatchObject({ delimiter, cells: ['Time', 'Boost (bar)'] });
-    expect(text.slice(header.bodyOffset)).toBe(`0${delimiter}1`);
-  });
+      expect(header).toMatchObject({
+        delimiter,
+        cells: ['Time', 'Boost (bar)']
+      });
+      expect(text.slice(header.bodyOffset)).toBe(`0${delimiter}1`);
+    }
+  );
 
   it('returns null when no row is a header', () => {
     expect(findCsvHeader('a,b\n1,2', isTimeHeader)).toBeNull();
@@ -42,7 +66,9 @@ describe('createCsvNumberParser', () => {
     const parseNumber = createCsvNumberParser();
     parseNumber('0.25', 2);
 
-    expect(() => parseNumber('1,234', 3)).toThrow('Line 2 has “0.25” and line 3 has “1,234”');
+    expect(() => parseNumber('1,234', 3)).toThrow(
+      'Line 2 has “0.25” and line 3 has “1,234”'
+    );
   });
 });
 

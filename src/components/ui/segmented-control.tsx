@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native-css/components';
+import { mergeClassNames } from '../../lib/class-names';
+import { playSelectionHaptic } from '../../lib/haptics';
+import { Pressable } from './pressable';
+import { Text } from './text';
+
+interface SegmentedControlProps<Value extends string> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange
+}: SegmentedControlProps<Value>): ReactElement {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row rounded-md bg-muted p-0.5"
+    >
+      {options.map(option => {
+        const isSelected = option.value === value;
+
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => {
+              playSelectionHaptic();
+              onChange(option.value);
+            }}
+            className={mergeClassNames(
+              'min-h-11 flex-1 items-center justify-center rounded-[10px] px-1 py-1',
+              isSelected && 'bg-accent'
+            )}
+          >
+            <Text
+              variant="label"
+              weight={isSelected ? 'semiBold' : 'medium'}
+              tone={isSelected ? 'onFill' : 'mutedForeground'}
+              className="text-center"
+            >
+              {option.label}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,93 @@
+import { cva, type VariantProps } from 'class-variance-authority';
+import type { ReactElement } from 'react';
+import type { TextProps as NativeTextProps } from 'react-native';
+import { Text as StyledText } from 'react-native-css/components';
+import { mergeClassNames } from '../../lib/class-names';
+import {
+  FONT_FAMILIES,
+  MAX_FONT_SCALE,
+  type FontWeight
+} from '../../theme/fonts';
+
+const getTextClassName = cva('', {
+  variants: {
+    variant: {
+      display: 'text-display',
+      headline: 'text-headline',
+      title: 'text-title',
+      body: 'text-body',
+      label: 'text-label',
+      caption: 'text-caption',
+      overline: 'text-caption uppercase'
+    },
+    tone: {
+      foreground: 'text-foreground',
+      mutedForeground: 'text-muted-foreground',
+      accentText: 'text-accent-text',
+      onFill: 'text-on-fill',
+      success: 'text-success',
+      warning: 'text-warning',
+      danger: 'text-danger'
+    }
+  }
+});
+
+type TextVariants = VariantProps<typeof getTextClassName>;
+type TextVariant = NonNullable<TextVariants['variant']>;
+
+/** A text colour, named as in the palette. */
+export type Tone = NonNullable<TextVariants['tone']>;
+
+// Line height, spacing and numerals go through `style`: react-native-css
+// miscalculates or drops the matching classes on a phone.
+const VARIANT_METRICS: Record<
+  TextVariant,
+  { weight: FontWeight; lineHeight: number; letterSpacing?: number }
+> = {
+  display: { weight: 'bold', lineHeight: 34, letterSpacing: -0.3 },
+  headline: { weight: 'semiBold', lineHeight: 28, letterSpacing: -0.2 },
+  title: { weight: 'medium', lineHeight: 24 },
+  body: { weight: 'regular', lineHeight: 21 },
+  label: { weight: 'regular', lineHeight: 18 },
+  caption: { weight: 'medium', lineHeight: 16 },
+  overline: { weight: 'medium', lineHeight: 16, letterSpacing: 0.6 }
+};
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  tone?: Tone;
+  weight?: FontWeight;
+  /** Gives all digits one width, so that a changing number does not shift. */
+  isTabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'foreground',
+  weight,
+  isTabular = false,
+  className,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const { weight: defaultWeight, ...metrics } = VARIANT_METRICS[variant];
+
+  return (
+    <StyledText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      className={mergeClassNames(
+        getTextClassName({ variant, tone }),
+        className
+      )}
+      style={[
+        {
+          ...metrics,
+          fontFamily: FONT_FAMILIES[weight ?? defaultWeight],
+          fontVariant: isTabular ? ['tabular-nums'] : undefined
+        },
+        style
+      ]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,6 @@
+import './inject-stylesheet';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default
+);
