@@ -1,0 +1,140 @@
+import { projectX, type ChartLayout, type LaneLayout } from './chart-layout';
+import type { ChartLane, ChartModel } from './chart.types';
+import {
+  decimateTrace,
+  findColumnBoundaries,
+  type Polyline
+} from './decimate-trace';
+import {
+  clampValue,
+  getFraction,
+  getSpan,
+  mergeIntervals,
+  padInterval,
+  widenInterval,
+  type Interval
+} from './interval';
+import { createRoundTicks, type Tick } from './ticks';
+
+const Y_PADDING_FRACTION = 0.1;
+const MAX_Y_STEP_COUNT = 5;
+/** The width that one x axis label needs, in multiples of the font size. */
+const X_LABEL_WIDTH_RATIO = 4.6;
+
+export interface PositionedTick extends Tick {
+  position: number;
+}
+
+export interface LaneFrame {
+  /** Empty when the lane has no value inside the viewport. */
+  yTicks: PositionedTick[];
+  /** One entry per series of the lane. */
+  seriesPolylines: Polyline[][];
+}
+
+/** Everything that the canvas draws for one viewport, in chart positions. */
+export interface ChartFrame {
+  xTicks: PositionedTick[];
+  bands: Interval[];
+  lanes: LaneFrame[];
+}
+
+function getYExtent(polylines: readonly Polyline[]): Interval | null {
+  let min = Infinity;
+  let max = -Infinity;
+
+  for (const polyline of polylines) {
+    for (const { y } of polyline) {
+      min = y < min ? y : min;
+      max = y > max ? y : max;
+    }
+  }
+
+  return min <= max ? { min, max } : null;
+}
+
+/** Fits the y axis to the visible values and projects them in place. */
+function projectLane(
+  lane: ChartLane,
+  seriesPolylines: Polyline[][],
+  viewport: Interval,
+  layout: ChartLayout,
+  { plotTop, plotHeight }: LaneLayout
+): LaneFrame {
+  const extent = mergeIntervals(seriesPolylines.map(getYExtent));
+
+  if (extent === null) {
+    return { yTicks: [], seriesPolylines };
+  }
+
+  // Without a minimum span a constant channel would have no scale.
+  const resolution = 10 ** -lane.decimalPlaces;
+  const yDomain = padInterval(
+    widenInterval(extent, 2 * resolution),
+    Y_PADDING_FRACTION
+  );
+  const xScale = layout.plotWidth / getSpan(viewport);
+  const yScale = plotHeight / getSpan(yDomain);
+
+  for (const polyline of seriesPolylines.flat()) {
+    for (const point of polyline) {
+      point.x = layout.plotLeft + (point.x - viewport.min) * xScale;
+      point.y = plotTop + (yDomain.max - point.y) * yScale;
+    }
+  }
+
+  const yTicks = createRoundTicks(yDomain, MAX_Y_STEP_COUNT, resolution).map(
+    tick => ({
+      ...tick,
+      position: plotTop + (1 - getFraction(tick.value, yDomain)) * plotHeight
+    })
+  );
+
+  return { yTicks, seriesPolylines };
+}
+
+/** Computes one zoom or pan step. Its cost depends on the width, not the data. */
+export function computeChartFrame(
+  { xAxis, lanes, bands }: ChartModel,
+  viewport: Interval,
+  layout: ChartLayout
+): ChartFrame {
+  // Series that share their x values share one search.
+  const boundariesByXValues = new Map<Float64Array, number[]>();
+
+  function getBoundaries(xValues: Float64Array): number[] {
+    const boundaries =
+      boundariesByXValues.get(xValues) ??
+      findColumnBoundaries(xValues, viewport, layout.plotWidth);
+    boundariesByXValues.set(xValues, boundaries);
+
+    return boundaries;
+  }
+
+  const maxXStepCount =
+    layout.plotWidth / (layout.axisFontSize * X_LABEL_WIDTH_RATIO);
+
+  return {
+    xTicks: xAxis.createTicks(viewport, maxXStepCount).map(tick => ({
+      ...tick,
+      position: projectX(tick.value, viewport, layout)
+    })),
+    bands: bands
+      .filter(band => band.max > viewport.min && band.min < viewport.max)
+      .map(band => ({
+        min: projectX(clampValue(band.min, viewport), viewport, layout),
+        max: projectX(clampValue(band.max, viewport), viewport, layout)
+      })),
+    lanes: lanes.map((lane, laneIndex) =>
+      projectLane(
+        lane,
+        lane.series.map(({ trace }) =>
+          decimateTrace(trace, viewport, getBoundaries(trace.xValues))
+        ),
+        viewport,
+        layout,
+        layout.lanes[laneIndex]
+      )
+    )
+  };
+}

@@ -1,0 +1,123 @@
+import { formatReading } from '../../lib/format';
+import type { ChartLane } from './chart.types';
+import { clampValue, getFraction, getSpan, type Interval } from './interval';
+import { getTraceExtent } from './trace';
+
+/** All lanes share one canvas, which must fit the GPU's texture size. */
+export const MAX_LANE_COUNT = 10;
+export const SERIES_PER_READOUT_ROW = 2;
+
+const AXIS_FONT_SIZE = 11;
+/** The advance of a digit, as a fraction of the font size. */
+const DIGIT_WIDTH_RATIO = 0.62;
+const MIN_AXIS_LABEL_LENGTH = 3;
+const AXIS_LABEL_MARGIN = 8;
+const READOUT_ROW_HEIGHT = 20;
+const LANE_MARGIN = 6;
+const PLOT_HEIGHT_RANGE: Interval = { min: 64, max: 200 };
+
+export interface ChartSize {
+  width: number;
+  /** The lanes share this height, as far as `PLOT_HEIGHT_RANGE` allows. */
+  preferredHeight: number;
+  fontScale: number;
+}
+
+export interface LaneLayout {
+  readoutTop: number;
+  plotTop: number;
+  plotHeight: number;
+}
+
+/** Positions in points from the chart's top-left corner. */
+export interface ChartLayout {
+  width: number;
+  height: number;
+  plotLeft: number;
+  plotWidth: number;
+  /** The bottom of the last lane. The x axis labels follow. */
+  plotBottom: number;
+  axisFontSize: number;
+  readoutRowHeight: number;
+  lanes: readonly LaneLayout[];
+}
+
+/** Covers every zoom level, so that the plot never shifts during a gesture. */
+function getMaxAxisLabelLength(lanes: readonly ChartLane[]): number {
+  const labelLengths = lanes.flatMap(({ series, decimalPlaces }) =>
+    series
+      .flatMap(({ trace }) => Object.values(getTraceExtent(trace) ?? {}))
+      .map(value => formatReading(value, decimalPlaces).length)
+  );
+
+  return Math.max(MIN_AXIS_LABEL_LENGTH, ...labelLengths);
+}
+
+export function computeChartLayout(
+  lanes: readonly ChartLane[],
+  { width, preferredHeight, fontScale }: ChartSize
+): ChartLayout {
+  const axisFontSize = AXIS_FONT_SIZE * fontScale;
+  const readoutRowHeight = Math.ceil(READOUT_ROW_HEIGHT * fontScale);
+  const readoutHeights = lanes.map(
+    ({ series }) =>
+      Math.ceil(series.length / SERIES_PER_READOUT_ROW) * readoutRowHeight
+  );
+  const freeHeight = readoutHeights.reduce(
+    (height, readoutHeight) => height - readoutHeight - LANE_MARGIN,
+    preferredHeight
+  );
+  const plotHeight = Math.floor(
+    clampValue(freeHeight / Math.max(lanes.length, 1), PLOT_HEIGHT_RANGE)
+  );
+  const plotLeft = Math.ceil(
+    getMaxAxisLabelLength(lanes) * axisFontSize * DIGIT_WIDTH_RATIO +
+      AXIS_LABEL_MARGIN
+  );
+  const laneLayouts: LaneLayout[] = [];
+  let plotBottom = -LANE_MARGIN;
+
+  for (const readoutHeight of readoutHeights) {
+    const readoutTop = plotBottom + LANE_MARGIN;
+    const plotTop = readoutTop + readoutHeight;
+    laneLayouts.push({ readoutTop, plotTop, plotHeight });
+    plotBottom = plotTop + plotHeight;
+  }
+
+  return {
+    width,
+    height: plotBottom + readoutRowHeight,
+    plotLeft,
+    plotWidth: Math.max(Math.floor(width - plotLeft), 1),
+    plotBottom,
+    axisFontSize,
+    readoutRowHeight,
+    lanes: laneLayouts
+  };
+}
+
+/** Converts a value of the x axis to a horizontal position in the chart. */
+export function projectX(
+  x: number,
+  viewport: Interval,
+  layout: ChartLayout
+): number {
+  return layout.plotLeft + getFraction(x, viewport) * layout.plotWidth;
+}
+
+/** Converts a horizontal position to 0 at the plot's left edge, 1 at its right. */
+export function getPlotFraction(position: number, layout: ChartLayout): number {
+  return clampValue((position - layout.plotLeft) / layout.plotWidth, {
+    min: 0,
+    max: 1
+  });
+}
+
+/** The inverse of `projectX`, limited to `viewport`. */
+export function unprojectX(
+  position: number,
+  viewport: Interval,
+  layout: ChartLayout
+): number {
+  return viewport.min + getPlotFraction(position, layout) * getSpan(viewport);
+}
