@@ -1,11 +1,7 @@
 import type { Unsubscribe } from '../lib/subscription';
 
 export type BluetoothState =
-  | 'unknown'
-  | 'on'
-  | 'off'
-  | 'unauthorized'
-  | 'unsupported';
+  'unknown' | 'on' | 'off' | 'unauthorized' | 'unsupported';
 
 export interface DiscoveredAdapter {
   deviceId: string;

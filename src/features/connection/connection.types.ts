@@ -4,11 +4,7 @@ import type { Unsubscribe } from '../../lib/subscription';
 import type { DiscoveredAdapter } from '../../protocol/adapter-transport';
 
 export type ConnectionStatus =
-  | 'idle'
-  | 'scanning'
-  | 'connecting'
-  | 'connected'
-  | 'error';
+  'idle' | 'scanning' | 'connecting' | 'connected' | 'error';
 
 export type ConnectionError =
   | { kind: 'permissionDenied' }
@@ -31,6 +27,9 @@ export interface ConnectionState {
    * The app reconnects by itself meanwhile.
    */
   linkLossCause: LinkLossCause | null;
+  /** A scan can run beside a connection attempt, which `status` then shows. */
+  isScanning: boolean;
+  scanError: ConnectionError | null;
   discoveredAdapters: readonly DiscoveredAdapter[];
   /** The adapter that is connected or being connected. */
   deviceId: string | null;
@@ -47,7 +46,10 @@ export interface Connection {
   disconnect(): Promise<void>;
   /** Called at the start of `disconnect`. */
   onUserDisconnect(listener: () => void): Unsubscribe;
-  /** Connects to the last-used adapter, if any: at launch and on Reconnect. */
+  /**
+   * Connects to the last-used adapter, if any, and retries until it is in
+   * range: at launch and on Reconnect.
+   */
   connectToLastAdapter(): void;
 }
 

@@ -20,7 +20,11 @@ export type PidFault =
   | { kind: 'negativeResponse'; code: number }
   | { kind: 'wrongLength'; actualByteLength: number }
   | { kind: 'noReply' }
-  | { kind: 'mode3eUnpatched' };
+  | { kind: 'mode3eUnpatched' }
+  /** Its replies could not be told apart from those of another PID. */
+  | { kind: 'identifierConflict' }
+  /** It does not fit in the adapter's poll list or the mode 3E list. */
+  | { kind: 'pollListFull' };
 
 /** Changes rarely, about once a second at most, so React may subscribe. */
 export interface SamplingState {
