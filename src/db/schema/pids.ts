@@ -6,7 +6,9 @@ export const pidsTable = sqliteTable('pids', {
   name: text('name').notNull(),
   variable: text('variable').notNull().unique(),
   mode: text('mode', { enum: ['22', '3E', 'calculated'] }).notNull(),
-  controller: text('controller', { enum: ['engine', 'transmission'] }).notNull(),
+  controller: text('controller', {
+    enum: ['engine', 'transmission']
+  }).notNull(),
   identifierHex: text('identifier_hex').notNull(),
   byteLength: integer('byte_length').notNull(),
   signed: integer('signed', { mode: 'boolean' }).notNull(),

@@ -6,6 +6,7 @@ import {
 } from './pid-dependencies';
 import {
   MAX_ENABLED_MODE_3E_COUNT,
+  MAX_EXPRESSION_LENGTH,
   MAX_PID_COUNT,
   MAX_PRIORITY_COUNT
 } from './pid-limits';
@@ -32,6 +33,7 @@ export function findPidListError(
     findCountError(pids) ??
     findDuplicateVariableError(pids) ??
     findInputError(pids) ??
+    findExpressionLengthError(pids) ??
     findMode3eLimitError(pids) ??
     findPriorityLimitError(pids)
   );
@@ -51,7 +53,7 @@ export function countPriority(
 }
 
 /** Says why the expression of `pid` cannot be calculated from `pids`. */
-export function describeUnresolvedInput(
+function describeUnresolvedInput(
   pid: PidDefinition,
   pids: readonly PidDefinition[]
 ): string | null {
@@ -120,6 +122,22 @@ function findInputError(pids: readonly PidDefinition[]): PidListError | null {
   }
 
   return null;
+}
+
+/** Renaming a variable can lengthen an expression that was valid. */
+function findExpressionLengthError(
+  pids: readonly PidDefinition[]
+): PidListError | null {
+  const pid = pids.find(
+    ({ expression }) => (expression?.length ?? 0) > MAX_EXPRESSION_LENGTH
+  );
+
+  return pid
+    ? {
+        field: 'variable',
+        message: `The expression of ${pid.name} would exceed ${MAX_EXPRESSION_LENGTH} characters.`
+      }
+    : null;
 }
 
 function findMode3eLimitError(

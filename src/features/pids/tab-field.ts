@@ -25,7 +25,9 @@ export function parseTabField(tabField: string): ParsedTabField {
 
   for (const [name, styleText = '', position = ''] of splitTabField(tabField)) {
     const tabName =
-      name === '' || isSameTab(name, DEFAULT_TAB_NAME) ? DEFAULT_TAB_NAME : name;
+      name === '' || isSameTab(name, DEFAULT_TAB_NAME)
+        ? DEFAULT_TAB_NAME
+        : name;
     const style =
       GAUGE_STYLES.find(known => known === styleText.toUpperCase()) ?? null;
 

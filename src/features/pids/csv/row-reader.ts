@@ -1,0 +1,149 @@
+import { createCsvNumberParser, unescapeCsvText } from '../../../lib/csv';
+import { UserError } from '../../../lib/errors';
+import { replaceDecimalCommas } from '../expression/decimal-commas';
+import {
+  getColumnKey,
+  getColumns,
+  type PidColumn,
+  type PidFileFormat
+} from './pid-columns';
+import type { CsvRow, PidFile } from './pid-file';
+
+const TRUE_WORDS = ['true', 'yes', 'y', '1', 'wahr', 'vrai', 'verdadero'];
+const FALSE_WORDS = ['false', 'no', 'n', '0', 'falsch', 'faux', 'falso'];
+const GROUPED_NUMBER_PATTERN = /^[+-]?[1-9]\d{0,2},\d{3}$/;
+const COMMA_NUMBER_PATTERN = /^[+-]?\d+,\d+$/;
+
+/** Skips one row, where a `UserError` refuses the whole file. */
+export class RowError extends Error {}
+
+/** Reads the cells of one row by column. A missing column reads as blank. */
+export interface RowReader<Format extends PidFileFormat = PidFileFormat> {
+  /** Throws a `RowError` when the row's cells may have shifted. */
+  checkCellCount(): void;
+  getText(column: PidColumn<Format>): string;
+  /** Returns a number with a decimal point, and other text unchanged. */
+  getNumberText(column: PidColumn<Format>): string;
+  getExpression(column: PidColumn<Format>): string;
+  getBoolean(column: PidColumn<Format>, blankValue: boolean): boolean;
+  getChoice<Choice extends string>(
+    column: PidColumn<Format>,
+    choices: readonly Choice[],
+    blankValue?: Choice
+  ): Choice;
+}
+
+export function createRowReaderFactory(
+  file: PidFile
+): (row: CsvRow) => RowReader {
+  const keys = file.headerCells.map(getColumnKey);
+  const indexByColumn = new Map(
+    getColumns(file.format).map(column => [
+      column,
+      keys.indexOf(getColumnKey(column))
+    ])
+  );
+  const normalizeNumber = createNumberNormalizer(file);
+  const maxCellCount = getMaxCellCount(file);
+
+  return ({ lineNumber, cells }) => {
+    const getText = (column: PidColumn): string =>
+      unescapeCsvText(cells[indexByColumn.get(column) ?? -1] ?? '');
+
+    return {
+      checkCellCount() {
+        if (cells.length > maxCellCount) {
+          throw new RowError(
+            `The row has ${cells.length} cells and the header has ${keys.length}. Put quotes around a value that contains “${file.delimiter}”.`
+          );
+        }
+      },
+      getText,
+      getNumberText: column => normalizeNumber(getText(column), lineNumber),
+      getExpression: column =>
+        replaceDecimalCommas(getText(column), numberText =>
+          normalizeNumber(numberText, lineNumber)
+        ),
+      getBoolean: (column, blankValue) =>
+        parseBoolean(column, getText(column), blankValue),
+      getChoice: (column, choices, blankValue) =>
+        parseChoice(column, getText(column) || (blankValue ?? ''), choices)
+    };
+  };
+}
+
+/** Surplus cells are harmless after a description, or as padding of every row. */
+function getMaxCellCount({ headerCells, rows }: PidFile): number {
+  if (getColumnKey(headerCells[headerCells.length - 1]) === 'description') {
+    return Infinity;
+  }
+
+  const isPadded = rows.every(
+    ({ cells }) =>
+      cells.length === rows[0].cells.length &&
+      cells.slice(headerCells.length).every(cell => cell === '')
+  );
+
+  return isPadded ? Infinity : headerCells.length;
+}
+
+function createNumberNormalizer({
+  delimiter,
+  rows
+}: PidFile): (text: string, lineNumber: number) => string {
+  const parseNumber = createCsvNumberParser();
+  const hasDecimalCommas =
+    delimiter === ';' ||
+    rows.some(({ cells }) =>
+      cells.some(
+        cell =>
+          COMMA_NUMBER_PATTERN.test(cell) && !GROUPED_NUMBER_PATTERN.test(cell)
+      )
+    );
+
+  return (text, lineNumber) => {
+    if (!hasDecimalCommas && GROUPED_NUMBER_PATTERN.test(text)) {
+      throw new UserError(
+        `Line ${lineNumber} has “${text}”, where the comma could mark decimals or thousands. Use a decimal point and no thousands separators.`
+      );
+    }
+
+    return String(parseNumber(text, lineNumber) ?? text);
+  };
+}
+
+function parseBoolean(
+  column: PidColumn,
+  text: string,
+  blankValue: boolean
+): boolean {
+  const word = text.toLowerCase();
+
+  if (
+    word !== '' &&
+    !TRUE_WORDS.includes(word) &&
+    !FALSE_WORDS.includes(word)
+  ) {
+    throw new RowError(`“${column}” must be true or false, not “${text}”.`);
+  }
+
+  return word === '' ? blankValue : TRUE_WORDS.includes(word);
+}
+
+function parseChoice<Choice extends string>(
+  column: PidColumn,
+  text: string,
+  choices: readonly Choice[]
+): Choice {
+  const choice = choices.find(
+    candidate => candidate.toLowerCase() === text.toLowerCase()
+  );
+
+  if (choice === undefined) {
+    throw new RowError(
+      `“${column}” must be ${choices.join(' or ')}, not “${text}”.`
+    );
+  }
+
+  return choice;
+}
