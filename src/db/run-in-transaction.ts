@@ -1,4 +1,5 @@
 import type { SqlConnection } from './sql-connection';
+import { ignoreRejection } from '../lib/errors';
 
 export async function runInTransaction<T>(
   connection: SqlConnection,
@@ -13,7 +14,7 @@ export async function runInTransaction<T>(
     return result;
   } catch (error) {
     // On a full disk SQLite has rolled back already, and ROLLBACK then fails.
-    await connection.executeScript('ROLLBACK').catch(() => undefined);
+    await connection.executeScript('ROLLBACK').catch(ignoreRejection);
 
     throw error;
   }

@@ -4,3 +4,6 @@ export class UserError extends Error {}
 export function getErrorMessage(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }
+
+/** Passed to `catch` where a comment explains why the failure is harmless. */
+export function ignoreRejection(): void {}

@@ -5,9 +5,9 @@ import {
   NotificationFeedbackType,
   selectionAsync
 } from 'expo-haptics';
+import { ignoreRejection } from './errors';
 
 // A phone without a haptic engine rejects the call; the visible change remains.
-function ignoreRejection(): void {}
 
 /** A choice changed: a toggle, a segment, a step of the graph cursor. */
 export function playSelectionHaptic(): void {

@@ -1,5 +1,6 @@
 import { VariableContextProvider } from 'nativewind';
 import type { ReactElement, ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 import { createRequiredContext } from '../lib/required-context';
 import { PALETTES, type ColorScheme, type Palette } from './palette';
 
@@ -41,4 +42,8 @@ export function ThemeProvider({
       </VariableContextProvider>
     </PaletteProvider>
   );
+}
+
+export function useSystemColorScheme(): ColorScheme {
+  return useColorScheme() === 'light' ? 'light' : 'dark';
 }
