@@ -1,0 +1,136 @@
+import type { Channel } from '../../../lib/channel';
+import { formatQuantity } from '../../../lib/format';
+import {
+  convertDecimalPlaces,
+  findConversion,
+  getDisplayConversion,
+  type UnitSystem
+} from '../../../lib/units';
+import type { Finding } from '../analysis.types';
+import {
+  isAbsolutePressure,
+  sliceRows,
+  sliceRowsInUnit,
+  type RowRange,
+  type Series
+} from '../role-series';
+import { findMaxIndex } from '../statistics';
+import { createNotLogged, createUnchecked } from './check-results';
+import { checkTarget } from './check-target';
+import { formatRowRpm, isFullyRead, type PullRows } from './pull-rows';
+import { BOOST_TOLERANCE_KPA, findSpooledRanges } from './spool';
+
+export interface BoostResult {
+  findings: Finding[];
+  /** Empty when the turbo did not spool, or when that cannot be told. */
+  spooledRanges: readonly RowRange[];
+}
+
+/** Formats a pressure difference in the unit in which `channel` is shown. */
+function formatKpa(kpa: number, channel: Channel, units: UnitSystem): string {
+  const { unit } = getDisplayConversion(channel, units);
+  const conversion = findConversion('kPa', unit) ?? {
+    unit: 'kPa',
+    scale: 1,
+    offset: 0
+  };
+
+  return formatQuantity(
+    kpa * conversion.scale,
+    convertDecimalPlaces(0, conversion),
+    conversion.unit
+  );
+}
+
+/** Returns the row closest to target if no steady row is on it, else -1. */
+function findClosestMiss(rows: PullRows, excessKpa: Float64Array): number {
+  const steadyExcessKpa = new Float64Array(excessKpa.length).fill(NaN);
+  rows.steadyRanges.forEach(range =>
+    steadyExcessKpa.set(sliceRows(excessKpa, range), range.startRowIndex)
+  );
+  const index = findMaxIndex(steadyExcessKpa);
+
+  return excessKpa[index] < -BOOST_TOLERANCE_KPA && isFullyRead(rows, excessKpa)
+    ? index
+    : -1;
+}
+
+function skipCheck(finding: Finding): BoostResult {
+  return { findings: [finding], spooledRanges: [] };
+}
+
+export function checkBoost(
+  rows: PullRows,
+  actual: Series | null,
+  target: Series | null,
+  units: UnitSystem
+): BoostResult {
+  if (!actual || !target) {
+    return skipCheck(createNotLogged('boost', actual));
+  }
+
+  const { name } = actual.channel;
+  const bothNames = `${name} and ${target.channel.name}`;
+  const actualKpa = sliceRowsInUnit(actual, rows.range, 'kPa');
+  const targetKpa = sliceRowsInUnit(target, rows.range, 'kPa');
+
+  if (!actualKpa || !targetKpa) {
+    return skipCheck(
+      createUnchecked('boost', `${bothNames} need a unit such as kPa or psi`)
+    );
+  }
+
+  if (
+    isAbsolutePressure(actual.channel) !== isAbsolutePressure(target.channel)
+  ) {
+    return skipCheck(
+      createUnchecked('boost', `Only one of ${bothNames} is absolute pressure`)
+    );
+  }
+
+  const excessKpa = actualKpa.map((kpa, index) => kpa - targetKpa[index]);
+  const spooledRanges = findSpooledRanges(rows, { actualKpa, targetKpa });
+  const describeError = (index: number): string =>
+    `${name} ${formatKpa(Math.abs(excessKpa[index]), actual.channel, units)} ${excessKpa[index] < 0 ? 'low' : 'high'}`;
+  const missIndex = findClosestMiss(rows, excessKpa);
+  const rule = { tolerance: BOOST_TOLERANCE_KPA, describeError };
+
+  const findings: Finding[] =
+    missIndex === -1
+      ? checkTarget(rows, {
+          check: 'boost',
+          actual,
+          target,
+          ranges: spooledRanges,
+          rules: [
+            {
+              ...rule,
+              title: 'Boost over target',
+              errors: excessKpa,
+              maxSeverity: 'danger'
+            },
+            {
+              ...rule,
+              title: 'Boost under target',
+              errors: excessKpa.map(kpa => -kpa),
+              maxSeverity: 'warning'
+            }
+          ],
+          passed: {
+            title: 'Boost on target',
+            detail: `${name} held within ${formatKpa(BOOST_TOLERANCE_KPA, actual.channel, units)} once spooled`
+          }
+        })
+      : [
+          {
+            check: 'boost',
+            severity: 'warning',
+            title: 'Boost never reached target',
+            detail: `At best ${describeError(missIndex)}, at ${formatRowRpm(rows, missIndex)}`,
+            timeMs: rows.timesMs[missIndex],
+            channelIndexes: [actual.channelIndex, target.channelIndex]
+          }
+        ];
+
+  return { findings, spooledRanges };
+}
