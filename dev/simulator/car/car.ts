@@ -7,19 +7,13 @@ import { createController, type SimulatedController } from './controller';
 import { createDrive } from './drive';
 import type { DriveVariable } from './drive-variables';
 import type { EngineCalibration } from './engine-calibration';
-import { encodeSignal, type Reading, type SignalTable } from './signal';
-import {
-  ENGINE_ADDRESSES,
-  ENGINE_IDENTIFIERS,
-  TRANSMISSION_IDENTIFIERS
-} from './signal-tables';
+import { isRamAddress, readMeasurement } from './measurement';
 
 export const ENGINE_PART_NUMBER = '5G0906259L';
 export const ENGINE_SOFTWARE_VERSION = '0002';
 
 /** Bounds the work of catching up after a long time without requests. */
 const MAX_DRIVE_ADVANCE_MS = 60_000;
-const MAX_IDENTIFIER = 0xffff;
 
 interface CarOptions {
   timeline: Timeline;
@@ -64,15 +58,8 @@ export function createCar({
     transmission: createIdentification('0D9300040S', '4307', '91B3D20F')
   };
   const controllers = {
-    engine: createCarController(
-      'engine',
-      address =>
-        readTable(ENGINE_IDENTIFIERS, address, 'big') ??
-        readTable(ENGINE_ADDRESSES, address, 'little')
-    ),
-    transmission: createCarController('transmission', identifier =>
-      readTable(TRANSMISSION_IDENTIFIERS, identifier, 'little')
-    )
+    engine: createCarController('engine'),
+    transmission: createCarController('transmission')
   };
   let driveTimeMs: number | null = null;
   let isFrozen = false;
@@ -85,33 +72,15 @@ export function createCar({
     return fixedValues.get(variable) ?? drive.getVariables()[variable];
   }
 
-  function readTable(
-    table: SignalTable,
-    identifier: number,
-    byteOrder: 'big' | 'little'
-  ): Reading | null {
-    const signal = table[identifier];
-
-    if (signal === undefined) {
-      return null;
-    }
-
-    const source = signal[0];
-    const value = typeof source === 'number' ? source : getVariable(source);
-
-    return encodeSignal(signal, value, byteOrder);
-  }
-
-  function createCarController(
-    controller: Controller,
-    readMeasurement: (identifier: number) => Reading | null
-  ): SimulatedController {
+  function createCarController(controller: Controller): SimulatedController {
     return createController({
       latencyMs,
       readSignal(identifier) {
         const bytes = identification[controller][identifier];
 
-        return bytes ? { bytes, value: null } : readMeasurement(identifier);
+        return bytes
+          ? { bytes, value: null }
+          : readMeasurement(controller, identifier, getVariable);
       },
       onReadingSent(identifier, { bytes, value }) {
         sentValues?.push({
@@ -120,7 +89,7 @@ export function createCar({
           identifierHex: identifier
             .toString(16)
             .toUpperCase()
-            .padStart(identifier > MAX_IDENTIFIER ? 8 : 4, '0'),
+            .padStart(isRamAddress(identifier) ? 8 : 4, '0'),
           dataHex: formatHex(bytes),
           value
         });

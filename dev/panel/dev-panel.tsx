@@ -1,0 +1,115 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native-css/components';
+import { Button } from '../../src/components/ui/button';
+import { ListRow } from '../../src/components/ui/list-row';
+import { Pressable } from '../../src/components/ui/pressable';
+import { Section } from '../../src/components/ui/section';
+import { SegmentedControl } from '../../src/components/ui/segmented-control';
+import { Sheet } from '../../src/components/ui/sheet';
+import { Switch } from '../../src/components/ui/switch';
+import type { Firmware } from '../simulator/adapter/firmware';
+import type { Simulator } from '../simulator/simulator';
+import {
+  FIRMWARE_OPTIONS,
+  PANEL_ACTIONS,
+  PANEL_TOGGLE_SECTIONS,
+  type PanelToggle
+} from './panel-scripts';
+
+const BUTTON_GRID_CLASS_NAME = 'flex-row flex-wrap gap-2';
+const GRID_BUTTON_CLASS_NAME = 'grow basis-2/5';
+
+interface DevPanelProps {
+  simulator: Simulator;
+  onRestart: (data: 'demo' | 'empty') => void;
+}
+
+/** A handle in the screen's right gutter that opens the simulator's controls. */
+export function DevPanel({
+  simulator,
+  onRestart
+}: DevPanelProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const [activeToggles, setActiveToggles] = useState<readonly PanelToggle[]>(
+    []
+  );
+  const [firmware, setFirmware] = useState<Firmware>('upstream');
+
+  function handleToggle(toggle: PanelToggle, isOn: boolean): void {
+    toggle.apply(simulator, isOn);
+    setActiveToggles(toggles =>
+      isOn ? [...toggles, toggle] : toggles.filter(other => other !== toggle)
+    );
+  }
+
+  function handleFirmwareChange(value: Firmware): void {
+    simulator.setFirmware(value);
+    setFirmware(value);
+  }
+
+  function renderButton(label: string, onPress: () => void): ReactElement {
+    return (
+      <Button
+        key={label}
+        label={label}
+        variant="secondary"
+        size="small"
+        className={GRID_BUTTON_CLASS_NAME}
+        onPress={() => {
+          setIsOpen(false);
+          onPress();
+        }}
+      />
+    );
+  }
+
+  return (
+    <>
+      {/* No wider than the gutter, so that it covers none of the app's controls. */}
+      <Pressable
+        aria-label="Open simulator controls"
+        onPress={() => setIsOpen(true)}
+        className="absolute top-1/2 right-0 h-20 w-4 items-end justify-center"
+      >
+        <View className="h-12 w-1.5 rounded-l-sm bg-warning" />
+      </Pressable>
+      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Simulator">
+        <View className={BUTTON_GRID_CLASS_NAME}>
+          {PANEL_ACTIONS.map(({ label, run }) =>
+            renderButton(label, () => run(simulator))
+          )}
+        </View>
+        <Section title="Erase and restart" className={BUTTON_GRID_CLASS_NAME}>
+          {renderButton('With demo data', () => onRestart('demo'))}
+          {renderButton('Empty install', () => onRestart('empty'))}
+        </Section>
+        <Section title="Firmware">
+          <SegmentedControl
+            label="Firmware"
+            options={FIRMWARE_OPTIONS}
+            value={firmware}
+            onChange={handleFirmwareChange}
+          />
+        </Section>
+        {PANEL_TOGGLE_SECTIONS.map(({ title, toggles }) => (
+          <Section key={title} title={title}>
+            {toggles.map(toggle => (
+              <ListRow
+                key={toggle.label}
+                title={toggle.label}
+                subtitle={toggle.hint}
+                trailing={
+                  <Switch
+                    label={toggle.label}
+                    isOn={activeToggles.includes(toggle)}
+                    onChange={isOn => handleToggle(toggle, isOn)}
+                  />
+                }
+              />
+            ))}
+          </Section>
+        ))}
+      </Sheet>
+    </>
+  );
+}
