@@ -1,4 +1,8 @@
+import { configure } from '@testing-library/react-native';
 import './inject-stylesheet';
+
+// The first render of a screen also transforms and loads its modules.
+configure({ asyncUtilTimeout: 20_000 });
 
 jest.mock(
   'react-native-safe-area-context',

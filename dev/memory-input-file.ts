@@ -1,0 +1,22 @@
+import type { InputFile } from '../src/platform/services';
+
+export function createMemoryInputFile(
+  name: string,
+  content: string | Uint8Array
+): InputFile {
+  const bytes =
+    typeof content === 'string' ? new TextEncoder().encode(content) : content;
+  let offset = 0;
+
+  return {
+    name,
+    sizeBytes: bytes.length,
+    async readBytes(maxByteCount) {
+      const piece = bytes.subarray(offset, offset + maxByteCount);
+      offset += piece.length;
+
+      return piece;
+    },
+    close() {}
+  };
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { Chip } from '../../../components/ui/chip';
+import { usePids } from '../../pids/pid-list.context';
+
+/** The variables that a trigger can use, one tap away. */
+export function VariableChips({
+  onSelect
+}: {
+  onSelect: (variable: string) => void;
+}): ReactElement | null {
+  const enabledPids = usePids().filter(pid => pid.enabled);
+
+  if (enabledPids.length === 0) {
+    return null;
+  }
+
+  return (
+    <FlatList
+      horizontal
+      data={enabledPids}
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+      renderItem={({ item }) => (
+        <Chip
+          label={`${item.variable} · ${item.name}`}
+          aria-label={`Add a condition on ${item.name}`}
+          onPress={() => onSelect(item.variable)}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 0, marginHorizontal: -16 },
+  content: { gap: 8, paddingHorizontal: 16 }
+});
