@@ -1,0 +1,46 @@
+import { getDecimalPlaces } from '../../../lib/channel';
+import { getGaugeGeometry, type GaugeGeometry } from '../gauge-geometry';
+import type { Gauge } from '../gauge.types';
+import type { GaugeTheme } from './gauge-theme';
+import { BASE_FONT_SIZE } from './glyph-font';
+
+/** Drawn as part of the number, not as a label after it. */
+export const DEGREE_UNIT = '°';
+
+const UNIT_GAP = 4;
+
+/** What a frame needs to draw one gauge. Plain data, copied to the UI thread. */
+export interface GaugeDrawing extends Gauge {
+  geometry: GaugeGeometry;
+  decimalPlaces: number;
+  valueSuffix: string;
+  /** The space that the unit label takes after the value. */
+  unitWidth: number;
+}
+
+export function createGaugeDrawing(
+  gauge: Gauge,
+  { captionFont }: GaugeTheme,
+  textScale: number
+): GaugeDrawing {
+  const { unit } = gauge.channel;
+  const geometry = getGaugeGeometry(gauge.style, gauge.frame, textScale);
+  const hasTrailingUnit =
+    gauge.style !== 'ROUND' && unit !== '' && unit !== DEGREE_UNIT;
+
+  function measureUnit(): number {
+    const { fontSize, maxWidth } = geometry.unit;
+    const width =
+      (captionFont.font.getTextWidth(unit) * fontSize) / BASE_FONT_SIZE;
+
+    return Math.min(width, maxWidth) + UNIT_GAP;
+  }
+
+  return {
+    ...gauge,
+    geometry,
+    decimalPlaces: getDecimalPlaces(gauge.channel),
+    valueSuffix: unit === DEGREE_UNIT ? unit : '',
+    unitWidth: hasTrailingUnit ? measureUnit() : 0
+  };
+}
