@@ -95,3 +95,10 @@ export type AppendChannelValues = (
 export type ReadImportedLog = (
   append: AppendChannelValues
 ) => Promise<ImportedLog>;
+
+/** Lets the user follow and cancel an import or an export. */
+export interface TransferControl {
+  signal: AbortSignal;
+  /** Takes the share that is done, from 0 to 1. */
+  onProgress(fraction: number): void;
+}

@@ -1,4 +1,5 @@
 import type { Database } from '../../../db/database';
+import { ignoreRejection } from '../../../lib/errors';
 import {
   FIRST_CHANNEL_COLUMN_INDEX,
   insertChunks,
@@ -83,7 +84,7 @@ export async function storeImportedLog(
     // Should this fail as well, the next launch deletes the session.
     await database
       .write(db => deleteSession(db, sessionId))
-      .catch(() => undefined);
+      .catch(ignoreRejection);
 
     throw error;
   }

@@ -1,0 +1,98 @@
+import Papa from 'papaparse';
+import { throwIfAborted } from '../../../lib/cancellation';
+import { createCsvDecoder } from '../../../lib/csv';
+import { UserError } from '../../../lib/errors';
+import type { InputFile } from '../../../platform/services';
+import type { TransferControl } from '../log.types';
+
+const PIECE_BYTE_COUNT = 256 * 1024;
+/** Holds any title rows and a header of the maximum width. */
+const HEAD_CHARACTER_COUNT = 128 * 1024;
+const MAX_ROW_CHARACTER_COUNT = 1024 * 1024;
+
+export interface CsvRows {
+  rows: string[][];
+  firstLineNumber: number;
+  /** True when `rows` is the file's last line and no line break ends it. */
+  isUnterminated: boolean;
+}
+
+/** Reads a file of any size in pieces. Line breaks are given as "\n". */
+export interface CsvStream {
+  /** Resolves to the start of the text. Call it once, first. */
+  readHead(): Promise<string>;
+  /** Passes on every row from `offset` in the head to the end of the file. */
+  readRows(
+    offset: number,
+    delimiter: string,
+    onRows: (rows: CsvRows) => Promise<void>
+  ): Promise<void>;
+}
+
+export function openCsvStream(
+  file: InputFile,
+  { signal, onProgress }: TransferControl
+): CsvStream {
+  const decode = createCsvDecoder(file.name);
+  let text = '';
+  let readByteCount = 0;
+  let isAtEnd = false;
+
+  async function readPiece(): Promise<void> {
+    throwIfAborted(signal);
+    const bytes = await file.readBytes(PIECE_BYTE_COUNT);
+    readByteCount += bytes.length;
+    isAtEnd = bytes.length === 0;
+    // A "\r" that ends a piece waits, because the next may start with "\n".
+    text = (text + decode(bytes, isAtEnd)).replace(
+      isAtEnd ? /\r\n?/g : /\r(\n|(?!$))/g,
+      '\n'
+    );
+  }
+
+  return {
+    async readHead() {
+      while (!isAtEnd && text.length < HEAD_CHARACTER_COUNT) {
+        await readPiece();
+      }
+
+      return text;
+    },
+    async readRows(offset, delimiter, onRows) {
+      const parser = new Papa.Parser({ delimiter, newline: '\n' });
+      let lineNumber = text.slice(0, offset).split('\n').length;
+      text = text.slice(offset);
+
+      async function parseRows(isUnterminated: boolean): Promise<void> {
+        const { data, meta }: Papa.ParseResult<string[]> = parser.parse(
+          text,
+          0,
+          !isUnterminated
+        );
+        await onRows({
+          rows: data,
+          firstLineNumber: lineNumber,
+          isUnterminated
+        });
+        lineNumber += data.length;
+        text = text.slice(meta.cursor);
+      }
+
+      await parseRows(false);
+
+      while (!isAtEnd && text.length <= MAX_ROW_CHARACTER_COUNT) {
+        onProgress(Math.min(readByteCount / file.sizeBytes, 1));
+        await readPiece();
+        await parseRows(false);
+      }
+
+      if (!isAtEnd || text.includes('\n')) {
+        throw new UserError(
+          `Line ${lineNumber} never ends. Check it for a stray quotation mark.`
+        );
+      }
+
+      await parseRows(true);
+    }
+  };
+}

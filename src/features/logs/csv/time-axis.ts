@@ -1,0 +1,98 @@
+import { UserError } from '../../../lib/errors';
+
+/** Even spacing may move a row by this many of the column's smallest steps. */
+const MAX_SHIFT_STEP_COUNT = 2;
+/** No logger is this slow, so a column without a unit must be in milliseconds. */
+const MAX_UNLABELLED_STEP_MS = 5000;
+const MIN_ROW_COUNT_TO_JUDGE_UNIT = 10;
+
+export interface TimeAxis {
+  /** Starts at 0 and strictly increases. */
+  timesMs: Float64Array;
+  isTimeRebuilt: boolean;
+}
+
+/** Drops the binary noise of a subtraction: 39.99999999996 is 40. */
+function roundToMicroseconds(timeMs: number): number {
+  return Math.round(timeMs * 1000) / 1000;
+}
+
+function hasRepeats(timesMs: Float64Array): boolean {
+  return timesMs.some((timeMs, index) => timeMs === timesMs[index - 1]);
+}
+
+function getSmallestStepMs(timesMs: Float64Array): number {
+  return timesMs.reduce((smallestMs, timeMs, index) => {
+    const stepMs = timeMs - timesMs[index - 1];
+
+    return stepMs > 0 ? Math.min(smallestMs, stepMs) : smallestMs;
+  }, Infinity);
+}
+
+/** Returns the index nearest the middle whose time is neither end's, or -1. */
+function findSplitIndex(timesMs: Float64Array): number {
+  const lastMs = timesMs[timesMs.length - 1];
+  const lowIndex = timesMs.findIndex(timeMs => timeMs > timesMs[0]);
+  const highIndex = timesMs.indexOf(lastMs) - 1;
+
+  return lowIndex > highIndex
+    ? -1
+    : Math.min(Math.max(timesMs.length >> 1, lowIndex), highIndex);
+}
+
+/**
+ * Spaces rows evenly between the first and last time, in place. Where that
+ * would move a row too far, as across a pause, each half is spaced on its own.
+ */
+function spreadEvenly(timesMs: Float64Array, maxShiftMs: number): void {
+  const firstMs = timesMs[0];
+  const stepMs = (timesMs[timesMs.length - 1] - firstMs) / (timesMs.length - 1);
+  const evenTimesMs = timesMs.map((_, index) =>
+    roundToMicroseconds(firstMs + index * stepMs)
+  );
+  const isTooFar = timesMs.some(
+    (timeMs, index) => Math.abs(timeMs - evenTimesMs[index]) > maxShiftMs
+  );
+  const splitIndex = isTooFar ? findSplitIndex(timesMs) : -1;
+
+  if (splitIndex === -1) {
+    timesMs.set(evenTimesMs);
+  } else {
+    spreadEvenly(timesMs.subarray(0, splitIndex + 1), maxShiftMs);
+    spreadEvenly(timesMs.subarray(splitIndex), maxShiftMs);
+  }
+}
+
+/** `loggedTimesMs` may start anywhere and repeat, but never decreases. */
+export function buildTimeAxis(
+  loggedTimesMs: readonly number[],
+  isUnitKnown: boolean
+): TimeAxis {
+  const timesMs = Float64Array.from(loggedTimesMs, timeMs =>
+    roundToMicroseconds(timeMs - loggedTimesMs[0])
+  );
+  const smallestStepMs = getSmallestStepMs(timesMs);
+  const isTimeRebuilt = hasRepeats(timesMs);
+
+  if (isTimeRebuilt && smallestStepMs < Infinity) {
+    spreadEvenly(timesMs, MAX_SHIFT_STEP_COUNT * smallestStepMs);
+  }
+
+  if (hasRepeats(timesMs)) {
+    throw new UserError(
+      'The time column does not advance, so the rows cannot be placed.'
+    );
+  }
+
+  if (
+    !isUnitKnown &&
+    timesMs.length >= MIN_ROW_COUNT_TO_JUDGE_UNIT &&
+    smallestStepMs >= MAX_UNLABELLED_STEP_MS
+  ) {
+    throw new UserError(
+      `Time rises by ${smallestStepMs / 1000} or more in each row, which does not look like seconds. Name the column “Time (ms)” or “Time (s)”.`
+    );
+  }
+
+  return { timesMs, isTimeRebuilt };
+}
