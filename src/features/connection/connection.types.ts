@@ -18,6 +18,8 @@ export type ConnectionError =
 
 export type LinkLossCause = 'adapterLost' | 'ignitionOff';
 
+export type AdapterIdentity = Pick<DiscoveredAdapter, 'deviceId' | 'name'>;
+
 export interface ConnectionState {
   status: ConnectionStatus;
   /** Set while `status` is 'error'. */
@@ -41,7 +43,7 @@ export interface Connection {
   startScan(): void;
   stopScan(): void;
   /** Never rejects: a failure shows in `store`. Resolves to true on success. */
-  connect(adapter: { deviceId: string; name: string }): Promise<boolean>;
+  connect(adapter: AdapterIdentity): Promise<boolean>;
   /** The user's own disconnect: no reconnection follows. */
   disconnect(): Promise<void>;
   /** Called at the start of `disconnect`. */

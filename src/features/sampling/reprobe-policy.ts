@@ -1,0 +1,77 @@
+const MIN_BACKOFF_MS = 1000;
+const MAX_BACKOFF_MS = 60_000;
+/** A stream that is healthy for this long resets the backoff. */
+const STABLE_MS = 10_000;
+/** Longer than a pull, so the one during which a fault began stays whole. */
+const MAX_DEFERRAL_MS = 10_000;
+/** Longer than a gear change, after which the next log may start. */
+const AFTER_RECORDING_MS = 3000;
+const MIN_PERIODIC_MS = 10_000;
+const MAX_PERIODIC_MS = 600_000;
+
+/**
+ * - `periodic`: nothing changed, but a recovery might go unnoticed.
+ * - `optional`: a probe would give an error code or a faster plan.
+ * - `required`: a probe would bring values back.
+ */
+export type ReprobeNeed = 'none' | 'periodic' | 'optional' | 'required';
+
+interface ReprobeConditions {
+  need: ReprobeNeed;
+  /** True while the stream gives values that a restart would interrupt. */
+  hasValues: boolean;
+  isRecording: boolean;
+  nowMs: number;
+}
+
+/**
+ * A probe stops polling for some tenths of a second. The returned function,
+ * called regularly, says when that is worth it.
+ */
+export function createReprobePolicy(
+  startTimeMs: number
+): (conditions: ReprobeConditions) => boolean {
+  let backoffMs = 0;
+  let periodicMs = MIN_PERIODIC_MS;
+  let probeTimeMs = startTimeMs;
+  let recordingTimeMs = -Infinity;
+  let faultStartMs: number | null = null;
+
+  function isPeriodicProbeDue(nowMs: number): boolean {
+    if (nowMs - probeTimeMs < periodicMs) {
+      return false;
+    }
+
+    periodicMs = Math.min(periodicMs * 2, MAX_PERIODIC_MS);
+    probeTimeMs = nowMs;
+
+    return true;
+  }
+
+  return ({ need, hasValues, isRecording, nowMs }) => {
+    recordingTimeMs = isRecording ? nowMs : recordingTimeMs;
+    const isDeferred =
+      hasValues && nowMs - recordingTimeMs < AFTER_RECORDING_MS;
+
+    if (need === 'none' || need === 'periodic') {
+      faultStartMs = null;
+      backoffMs = nowMs - probeTimeMs >= STABLE_MS ? 0 : backoffMs;
+
+      return need === 'periodic' && !isDeferred && isPeriodicProbeDue(nowMs);
+    }
+
+    faultStartMs ??= nowMs;
+    const faultMs = nowMs - faultStartMs;
+    const isOverdue = need === 'required' && faultMs >= MAX_DEFERRAL_MS;
+
+    if (faultMs < backoffMs || (isDeferred && !isOverdue)) {
+      return false;
+    }
+
+    backoffMs = Math.min(backoffMs * 2 || MIN_BACKOFF_MS, MAX_BACKOFF_MS);
+    probeTimeMs = nowMs;
+    faultStartMs = null;
+
+    return true;
+  };
+}
