@@ -9,7 +9,7 @@ import {
 import type { Clock } from '../../lib/clock';
 import { ignoreRejection } from '../../lib/errors';
 import { createEmitter } from '../../lib/subscription';
-import { createTaskQueue } from '../../lib/task-queue';
+import { createTaskQueue, type EnqueueTask } from '../../lib/task-queue';
 import type {
   AdapterTransport,
   BluetoothState
@@ -37,6 +37,7 @@ interface Link {
   deviceId: string;
   mtu: number;
   subscriptions: Subscription[];
+  enqueueWrite: EnqueueTask;
   /** Rejects `connect` if it is still running. */
   abortConnect: (error: Error) => void;
 }
@@ -48,7 +49,6 @@ export function createBleTransport(
 ): AdapterTransport {
   const notifications = createEmitter<Uint8Array>();
   const disconnections = createEmitter();
-  const enqueueWrite = createTaskQueue();
   let currentLink: Link | null = null;
 
   async function closeLink(): Promise<void> {
@@ -123,6 +123,7 @@ export function createBleTransport(
       deviceId,
       mtu: DEFAULT_MTU,
       subscriptions: [],
+      enqueueWrite: createTaskQueue(),
       abortConnect: ignoreRejection
     };
     const cancelTimeout = clock.scheduleTimeout(
@@ -191,14 +192,14 @@ export function createBleTransport(
 
       return () => void getManager().stopDeviceScan().catch(ignoreRejection);
     },
-    write(packet) {
+    async write(packet) {
       const link = currentLink;
 
-      return enqueueWrite(async () => {
-        if (link === null) {
-          throw new Error('No adapter is connected.');
-        }
+      if (link === null) {
+        throw new Error('No adapter is connected.');
+      }
 
+      await link.enqueueWrite(async () => {
         assertCurrent(link);
         await getManager().writeCharacteristicWithoutResponseForDevice(
           link.deviceId,
