@@ -13,8 +13,8 @@ export type RootStackParamList = {
   Connect: undefined;
   QuickView: { tabName: string };
   LoggingSettings: undefined;
-  /** Without `pidId` the editor adds a PID. */
-  PidEditor: { pidId?: string };
+  /** The editor adds a PID without `pidId`, and a copy of it with `isCopy`. */
+  PidEditor: { pidId?: string; isCopy?: boolean };
   LogDetail: { sessionId: string };
   Compare: { sessionId: string; pullIndex: number };
 };

@@ -9,7 +9,7 @@ export function normalizeFields(typedFields: PidFields): PidFields {
     name: joinLines(typedFields.name),
     variable: typedFields.variable.trim().toLowerCase(),
     identifierHex: normalizeHex(typedFields.identifierHex),
-    expression: replaceDecimalCommas(joinLines(typedFields.expression)),
+    expression: normalizeExpression(typedFields.expression),
     unit: joinLines(typedFields.unit),
     tabField: joinLines(typedFields.tabField)
   };
@@ -35,6 +35,14 @@ export function normalizeFields(typedFields: PidFields): PidFields {
 /** "0xf4 0c" gives "F40C". */
 export function normalizeHex(text: string): string {
   return text.replace(/\s/g, '').replace(/^0x/i, '').toUpperCase();
+}
+
+/** Phone keyboards and word processors substitute typographic operators. */
+export function normalizeExpression(text: string): string {
+  return replaceDecimalCommas(joinLines(text))
+    .replace(/[−–]/g, '-')
+    .replace(/×/g, '*')
+    .replace(/÷/g, '/');
 }
 
 function joinLines(text: string): string {

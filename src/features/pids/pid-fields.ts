@@ -1,3 +1,4 @@
+import { parseDecimal } from '../../lib/decimal';
 import type { Controller } from '../../protocol/controller';
 import type { ByteOrder, PidDefinition, PidMode, ValueType } from './pid.types';
 
@@ -53,7 +54,7 @@ export const DEFAULT_PID_FIELDS: PidFields = {
 };
 
 /** The order in which each controller sends its values. */
-export function getDefaultByteOrder({
+function getDefaultByteOrder({
   mode,
   controller
 }: Pick<PidFields, 'mode' | 'controller'>): ByteOrder {
@@ -61,12 +62,26 @@ export function getDefaultByteOrder({
 }
 
 /** Unsigned 4-byte values in the engine controller's RAM are usually floats. */
-export function getDefaultValueType({
+function getDefaultValueType({
   mode,
   byteLength,
   signed
 }: Pick<PidDefinition, 'mode' | 'byteLength' | 'signed'>): ValueType {
   return mode === '3E' && byteLength === 4 && !signed ? 'float32' : 'integer';
+}
+
+export function getByteOrder(fields: PidFields): ByteOrder {
+  return fields.byteOrder === 'auto'
+    ? getDefaultByteOrder(fields)
+    : fields.byteOrder;
+}
+
+export function getValueType(fields: PidFields): ValueType {
+  const byteLength = Number(parseDecimal(fields.byteLength));
+
+  return fields.valueType === 'auto'
+    ? getDefaultValueType({ ...fields, byteLength })
+    : fields.valueType;
 }
 
 /** A default byte order or value type becomes "auto", and follows later edits. */

@@ -3,11 +3,7 @@ import { parseDecimal } from '../../lib/decimal';
 import { getErrorMessage } from '../../lib/errors';
 import { parseExpression } from './expression/parse-expression';
 import { normalizeFields } from './normalize-fields';
-import {
-  getDefaultByteOrder,
-  getDefaultValueType,
-  type PidFields
-} from './pid-fields';
+import { getByteOrder, getValueType, type PidFields } from './pid-fields';
 import {
   MAX_DECIMAL_PLACES,
   MAX_NAME_LENGTH,
@@ -138,19 +134,11 @@ function isIntegerInRange(text: string, min: number, max: number): boolean {
 }
 
 function convertToDefinition(fields: PidFields): PidDefinition {
-  const byteLength = Number(parseNumber(fields.byteLength));
-
   return {
     ...fields,
-    byteLength,
-    byteOrder:
-      fields.byteOrder === 'auto'
-        ? getDefaultByteOrder(fields)
-        : fields.byteOrder,
-    valueType:
-      fields.valueType === 'auto'
-        ? getDefaultValueType({ ...fields, byteLength })
-        : fields.valueType,
+    byteLength: Number(parseNumber(fields.byteLength)),
+    byteOrder: getByteOrder(fields),
+    valueType: getValueType(fields),
     scale: Number(parseNumber(fields.scale)),
     offset: Number(parseNumber(fields.offset)),
     expression: fields.expression || null,

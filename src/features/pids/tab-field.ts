@@ -68,6 +68,21 @@ export function findTabFieldError(tabField: string): string | null {
   return null;
 }
 
+/** Default first, then each distinct tab in order of first appearance. */
+export function getTabNames(pids: readonly { tabField: string }[]): string[] {
+  const tabNames = [DEFAULT_TAB_NAME];
+
+  for (const { tabField } of pids) {
+    for (const { tabName } of parseTabField(tabField).placements) {
+      if (!tabNames.some(name => isSameTab(name, tabName))) {
+        tabNames.push(tabName);
+      }
+    }
+  }
+
+  return tabNames;
+}
+
 export function isSameTab(firstName: string, secondName: string): boolean {
   return firstName.toLowerCase() === secondName.toLowerCase();
 }

@@ -2,10 +2,11 @@ import { CONTROLLERS } from '../../../protocol/controller';
 import type { PidFields } from '../pid-fields';
 import { BYTE_ORDERS, PID_MODES, VALUE_TYPES } from '../pid.types';
 import type { ConvertedRow } from './import.types';
+import type { PidColumn } from './pid-columns';
 import type { RowReader } from './row-reader';
 
 export function convertBoostscopeRow(
-  row: RowReader<'boostscope'>
+  row: RowReader<PidColumn<'boostscope'>>
 ): ConvertedRow {
   const mode = row.getChoice('mode', PID_MODES);
   const fields: PidFields = {

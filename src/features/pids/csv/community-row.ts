@@ -3,11 +3,12 @@ import { getErrorMessage } from '../../../lib/errors';
 import type { Controller } from '../../../protocol/controller';
 import { findLinearForm, type LinearForm } from '../expression/linear-form';
 import { parseExpression } from '../expression/parse-expression';
-import { normalizeHex } from '../normalize-fields';
+import { normalizeExpression, normalizeHex } from '../normalize-fields';
 import { DEFAULT_PID_FIELDS, type PidFields } from '../pid-fields';
 import { MAX_DECIMAL_PLACES, MAX_NAME_LENGTH } from '../pid-limits';
 import type { PidMode } from '../pid.types';
 import type { ConvertedRow } from './import.types';
+import type { PidColumn } from './pid-columns';
 import { RowError, type RowReader } from './row-reader';
 
 const CALCULATED_ADDRESSES = ['FFFF', 'FFFFFFFF'];
@@ -27,7 +28,7 @@ const REPAIRS: Repair[] = [
 
 /** Converts a row of a Simos Tools or VW_Flash list. */
 export function convertCommunityRow(
-  row: RowReader<'community'>,
+  row: RowReader<PidColumn<'community'>>,
   controller: Controller
 ): ConvertedRow {
   const address = row.getText('Address');
@@ -79,7 +80,7 @@ function convertEquation(equation: string, mode: PidMode): Partial<PidFields> {
     throw new RowError('The equation is blank.');
   }
 
-  const expression = equation
+  const expression = normalizeExpression(equation)
     .toLowerCase()
     .replace(/\[(\w+)\]/g, '$1')
     .replace(/\*\*/g, '^');

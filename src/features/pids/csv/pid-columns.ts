@@ -17,9 +17,7 @@ export const PID_COLUMNS = {
 export type PidColumn<Format extends PidFileFormat = PidFileFormat> =
   (typeof PID_COLUMNS)[Format]['required' | 'optional'][number];
 
-export function getColumns<Format extends PidFileFormat>(
-  format: Format
-): PidColumn<Format>[] {
+export function getColumns(format: PidFileFormat): PidColumn[] {
   const { required, optional } = PID_COLUMNS[format];
 
   return [...required, ...optional];

@@ -1,12 +1,7 @@
 import { createCsvNumberParser, unescapeCsvText } from '../../../lib/csv';
 import { UserError } from '../../../lib/errors';
 import { replaceDecimalCommas } from '../expression/decimal-commas';
-import {
-  getColumnKey,
-  getColumns,
-  type PidColumn,
-  type PidFileFormat
-} from './pid-columns';
+import { getColumnKey, getColumns, type PidColumn } from './pid-columns';
 import type { CsvRow, PidFile } from './pid-file';
 
 const TRUE_WORDS = ['true', 'yes', 'y', '1', 'wahr', 'vrai', 'verdadero'];
@@ -18,16 +13,16 @@ const COMMA_NUMBER_PATTERN = /^[+-]?\d+,\d+$/;
 export class RowError extends Error {}
 
 /** Reads the cells of one row by column. A missing column reads as blank. */
-export interface RowReader<Format extends PidFileFormat = PidFileFormat> {
+export interface RowReader<Column extends PidColumn = PidColumn> {
   /** Throws a `RowError` when the row's cells may have shifted. */
   checkCellCount(): void;
-  getText(column: PidColumn<Format>): string;
+  getText(column: Column): string;
   /** Returns a number with a decimal point, and other text unchanged. */
-  getNumberText(column: PidColumn<Format>): string;
-  getExpression(column: PidColumn<Format>): string;
-  getBoolean(column: PidColumn<Format>, blankValue: boolean): boolean;
+  getNumberText(column: Column): string;
+  getExpression(column: Column): string;
+  getBoolean(column: Column, blankValue: boolean): boolean;
   getChoice<Choice extends string>(
-    column: PidColumn<Format>,
+    column: Column,
     choices: readonly Choice[],
     blankValue?: Choice
   ): Choice;
