@@ -1,4 +1,9 @@
-import { projectX, type ChartLayout, type LaneLayout } from './chart-layout';
+import {
+  projectX,
+  projectY,
+  type ChartLayout,
+  type LaneLayout
+} from './chart-layout';
 import type { ChartLane, ChartModel } from './chart.types';
 import {
   decimateTrace,
@@ -7,7 +12,6 @@ import {
 } from './decimate-trace';
 import {
   clampValue,
-  getFraction,
   getSpan,
   mergeIntervals,
   padInterval,
@@ -16,6 +20,11 @@ import {
 } from './interval';
 import { createRoundTicks, type Tick } from './ticks';
 
+/**
+ * One column per point, up to this many. That bounds the cost in landscape,
+ * where a column is then about as wide as the line.
+ */
+const MAX_COLUMN_COUNT = 450;
 const Y_PADDING_FRACTION = 0.1;
 const MAX_Y_STEP_COUNT = 5;
 /** The width that one x axis label needs, in multiples of the font size. */
@@ -26,7 +35,8 @@ export interface PositionedTick extends Tick {
 }
 
 export interface LaneFrame {
-  /** Empty when the lane has no value inside the viewport. */
+  /** Null when the lane has no value inside the viewport. */
+  yDomain: Interval | null;
   yTicks: PositionedTick[];
   /** One entry per series of the lane. */
   seriesPolylines: Polyline[][];
@@ -59,12 +69,12 @@ function projectLane(
   seriesPolylines: Polyline[][],
   viewport: Interval,
   layout: ChartLayout,
-  { plotTop, plotHeight }: LaneLayout
+  laneLayout: LaneLayout
 ): LaneFrame {
   const extent = mergeIntervals(seriesPolylines.map(getYExtent));
 
   if (extent === null) {
-    return { yTicks: [], seriesPolylines };
+    return { yDomain: null, yTicks: [], seriesPolylines };
   }
 
   // Without a minimum span a constant channel would have no scale.
@@ -73,24 +83,26 @@ function projectLane(
     widenInterval(extent, 2 * resolution),
     Y_PADDING_FRACTION
   );
+
+  // `projectX` and `projectY`, inlined: this loop runs for every point.
   const xScale = layout.plotWidth / getSpan(viewport);
-  const yScale = plotHeight / getSpan(yDomain);
+  const yScale = laneLayout.plotHeight / getSpan(yDomain);
 
   for (const polyline of seriesPolylines.flat()) {
     for (const point of polyline) {
       point.x = layout.plotLeft + (point.x - viewport.min) * xScale;
-      point.y = plotTop + (yDomain.max - point.y) * yScale;
+      point.y = laneLayout.plotTop + (yDomain.max - point.y) * yScale;
     }
   }
 
   const yTicks = createRoundTicks(yDomain, MAX_Y_STEP_COUNT, resolution).map(
     tick => ({
       ...tick,
-      position: plotTop + (1 - getFraction(tick.value, yDomain)) * plotHeight
+      position: projectY(tick.value, yDomain, laneLayout)
     })
   );
 
-  return { yTicks, seriesPolylines };
+  return { yDomain, yTicks, seriesPolylines };
 }
 
 /** Computes one zoom or pan step. Its cost depends on the width, not the data. */
@@ -99,13 +111,14 @@ export function computeChartFrame(
   viewport: Interval,
   layout: ChartLayout
 ): ChartFrame {
+  const columnCount = Math.min(layout.plotWidth, MAX_COLUMN_COUNT);
   // Series that share their x values share one search.
   const boundariesByXValues = new Map<Float64Array, number[]>();
 
   function getBoundaries(xValues: Float64Array): number[] {
     const boundaries =
       boundariesByXValues.get(xValues) ??
-      findColumnBoundaries(xValues, viewport, layout.plotWidth);
+      findColumnBoundaries(xValues, viewport, columnCount);
     boundariesByXValues.set(xValues, boundaries);
 
     return boundaries;

@@ -5,20 +5,24 @@ import { getTraceExtent } from './trace';
 
 /** All lanes share one canvas, which must fit the GPU's texture size. */
 export const MAX_LANE_COUNT = 10;
-export const SERIES_PER_READOUT_ROW = 2;
+/** Larger text would leave the lines no room. */
+export const MAX_CHART_FONT_SCALE = 1.3;
 
 const AXIS_FONT_SIZE = 11;
 /** The advance of a digit, as a fraction of the font size. */
 const DIGIT_WIDTH_RATIO = 0.62;
 const MIN_AXIS_LABEL_LENGTH = 3;
-const AXIS_LABEL_MARGIN = 8;
+export const AXIS_LABEL_MARGIN = 6;
 const READOUT_ROW_HEIGHT = 20;
 const LANE_MARGIN = 6;
-const PLOT_HEIGHT_RANGE: Interval = { min: 64, max: 200 };
+/** From this width, at a font scale of 1, a readout row holds four series. */
+const WIDE_READOUT_WIDTH = 560;
+/** Bounds of a plot's height, as fractions of the preferred height. */
+const PLOT_HEIGHT_FRACTIONS: Interval = { min: 0.15, max: 0.9 };
 
 export interface ChartSize {
   width: number;
-  /** The lanes share this height, as far as `PLOT_HEIGHT_RANGE` allows. */
+  /** The lanes share this height, as far as `PLOT_HEIGHT_FRACTIONS` allows. */
   preferredHeight: number;
   fontScale: number;
 }
@@ -39,6 +43,7 @@ export interface ChartLayout {
   plotBottom: number;
   axisFontSize: number;
   readoutRowHeight: number;
+  seriesPerReadoutRow: number;
   lanes: readonly LaneLayout[];
 }
 
@@ -59,16 +64,21 @@ export function computeChartLayout(
 ): ChartLayout {
   const axisFontSize = AXIS_FONT_SIZE * fontScale;
   const readoutRowHeight = Math.ceil(READOUT_ROW_HEIGHT * fontScale);
+  const seriesPerReadoutRow = width / fontScale < WIDE_READOUT_WIDTH ? 2 : 4;
   const readoutHeights = lanes.map(
     ({ series }) =>
-      Math.ceil(series.length / SERIES_PER_READOUT_ROW) * readoutRowHeight
+      Math.ceil(series.length / seriesPerReadoutRow) * readoutRowHeight
   );
   const freeHeight = readoutHeights.reduce(
     (height, readoutHeight) => height - readoutHeight - LANE_MARGIN,
     preferredHeight
   );
   const plotHeight = Math.floor(
-    clampValue(freeHeight / Math.max(lanes.length, 1), PLOT_HEIGHT_RANGE)
+    preferredHeight *
+      clampValue(
+        freeHeight / preferredHeight / Math.max(lanes.length, 1),
+        PLOT_HEIGHT_FRACTIONS
+      )
   );
   const plotLeft = Math.ceil(
     getMaxAxisLabelLength(lanes) * axisFontSize * DIGIT_WIDTH_RATIO +
@@ -92,6 +102,7 @@ export function computeChartLayout(
     plotBottom,
     axisFontSize,
     readoutRowHeight,
+    seriesPerReadoutRow,
     lanes: laneLayouts
   };
 }
@@ -120,4 +131,13 @@ export function unprojectX(
   layout: ChartLayout
 ): number {
   return viewport.min + getPlotFraction(position, layout) * getSpan(viewport);
+}
+
+/** Converts a value of a lane to a vertical position in the chart. */
+export function projectY(
+  y: number,
+  yDomain: Interval,
+  { plotTop, plotHeight }: LaneLayout
+): number {
+  return plotTop + (1 - getFraction(y, yDomain)) * plotHeight;
 }

@@ -4,7 +4,7 @@ import type { Trace } from './trace';
 import type { ViewportLimits } from './viewport';
 
 export interface ChartSeries {
-  /** Unique in its lane. Screen readers announce it. */
+  /** Announced by screen readers. */
   name: string;
   /** Shown before the value in the lane's readout. May be empty. */
   label: string;

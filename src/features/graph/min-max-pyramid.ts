@@ -1,6 +1,8 @@
 import type { Interval } from './interval';
 
-const BLOCK_SIZE = 4;
+const BLOCK_SHIFT = 2;
+const BLOCK_SIZE = 1 << BLOCK_SHIFT;
+const BLOCK_MASK = BLOCK_SIZE - 1;
 
 interface PyramidLevel {
   minima: Float64Array;
@@ -66,15 +68,28 @@ export function queryExtent(
   for (let levelIndex = 0; low < high; levelIndex++) {
     const { minima, maxima } = pyramid[levelIndex];
 
-    // Consume both ends until they are aligned to the blocks of the next level.
-    while (low < high && (low % BLOCK_SIZE !== 0 || high % BLOCK_SIZE !== 0)) {
-      const index = low % BLOCK_SIZE !== 0 ? low++ : --high;
-      min = minima[index] < min ? minima[index] : min;
-      max = maxima[index] > max ? maxima[index] : max;
+    // Consume each end until it is aligned to a block of the next level.
+    for (; low < high && low & BLOCK_MASK; low++) {
+      if (minima[low] < min) {
+        min = minima[low];
+      }
+      if (maxima[low] > max) {
+        max = maxima[low];
+      }
     }
 
-    low /= BLOCK_SIZE;
-    high /= BLOCK_SIZE;
+    while (low < high && high & BLOCK_MASK) {
+      high--;
+      if (minima[high] < min) {
+        min = minima[high];
+      }
+      if (maxima[high] > max) {
+        max = maxima[high];
+      }
+    }
+
+    low >>= BLOCK_SHIFT;
+    high >>= BLOCK_SHIFT;
   }
 
   return min <= max ? { min, max } : null;

@@ -53,6 +53,7 @@ test('draws a single sample as one point', () => {
 
 test('draws an empty lane for a channel that was never read', () => {
   expect(computeFrame(createTestModel([NaN, NaN])).lane).toEqual({
+    yDomain: null,
     yTicks: [],
     seriesPolylines: [[]]
   });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createRoundTicks } from '../../../src/features/graph/ticks';
 
 function getLabels(min, max, minStep = 0) {

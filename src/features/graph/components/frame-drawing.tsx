@@ -1,0 +1,127 @@
+import { Group, Rect, Text, type SkFont } from '@shopify/react-native-skia';
+import type { ReactElement } from 'react';
+import type { Palette } from '../../../theme/palette';
+import type { ChartFrame, PositionedTick } from '../chart-frame';
+import { AXIS_LABEL_MARGIN, type ChartLayout } from '../chart-layout';
+import type { ChartLane } from '../chart.types';
+import { clampValue } from '../interval';
+import { getSeriesColor } from '../series-color';
+import { SeriesLine } from './series-line';
+
+const GRID_LINE_WIDTH = 1;
+const X_TICK_LENGTH = 4;
+const GRID_OPACITY = 0.7;
+const BAND_OPACITY = 0.08;
+/** From the middle of a digit to its baseline, as a fraction of the font size. */
+const BASELINE_OFFSET_RATIO = 0.36;
+
+// Skia renders these in its own React root, which no context reaches.
+interface DrawingProps {
+  layout: ChartLayout;
+  palette: Palette;
+  /** Null until it is loaded. */
+  font: SkFont | null;
+}
+
+type AxisProps = DrawingProps & { ticks: readonly PositionedTick[] };
+
+function YAxis({ ticks, layout, palette, font }: AxisProps): ReactElement[] {
+  return ticks.map(({ label, position }, index) => (
+    <Group key={index}>
+      <Rect
+        x={layout.plotLeft}
+        y={Math.floor(position)}
+        width={layout.plotWidth}
+        height={GRID_LINE_WIDTH}
+        color={palette.border}
+        opacity={GRID_OPACITY}
+      />
+      {font && (
+        <Text
+          font={font}
+          text={label}
+          x={layout.plotLeft - AXIS_LABEL_MARGIN - font.getTextWidth(label)}
+          y={position + layout.axisFontSize * BASELINE_OFFSET_RATIO}
+          color={palette.mutedForeground}
+        />
+      )}
+    </Group>
+  ));
+}
+
+function XAxis({ ticks, layout, palette, font }: AxisProps): ReactElement[] {
+  return ticks.map(({ label, position }, index) => {
+    const labelWidth = font?.getTextWidth(label) ?? 0;
+
+    return (
+      <Group key={index}>
+        <Rect
+          x={Math.floor(position)}
+          y={layout.plotBottom}
+          width={GRID_LINE_WIDTH}
+          height={X_TICK_LENGTH}
+          color={palette.border}
+        />
+        {font && (
+          <Text
+            font={font}
+            text={label}
+            x={clampValue(position - labelWidth / 2, {
+              min: 0,
+              max: layout.width - labelWidth
+            })}
+            y={layout.plotBottom + X_TICK_LENGTH + layout.axisFontSize + 1}
+            color={palette.mutedForeground}
+          />
+        )}
+      </Group>
+    );
+  });
+}
+
+interface FrameDrawingProps extends DrawingProps {
+  lanes: readonly ChartLane[];
+  frame: ChartFrame;
+}
+
+/** Draws the bands, axes and lines of `frame`. */
+export function FrameDrawing({
+  lanes,
+  frame,
+  ...props
+}: FrameDrawingProps): ReactElement {
+  const { layout, palette } = props;
+
+  return (
+    <Group>
+      {lanes.map((lane, laneIndex) => (
+        <Group key={lane.key}>
+          {frame.bands.map((band, index) => (
+            <Rect
+              key={index}
+              x={band.min}
+              y={layout.lanes[laneIndex].plotTop}
+              width={band.max - band.min}
+              height={layout.lanes[laneIndex].plotHeight}
+              color={palette.mutedForeground}
+              opacity={BAND_OPACITY}
+            />
+          ))}
+          <YAxis ticks={frame.lanes[laneIndex].yTicks} {...props} />
+          {lane.series
+            .map(({ appearance }, index) => (
+              <SeriesLine
+                key={index}
+                polylines={frame.lanes[laneIndex].seriesPolylines[index]}
+                color={getSeriesColor(appearance, palette)}
+                isDashed={appearance === 'target'}
+              />
+            ))
+            // The first series is drawn last, on top.
+            .reverse()}
+        </Group>
+      ))}
+      <XAxis ticks={frame.xTicks} {...props} />
+    </Group>
+  );
+}
