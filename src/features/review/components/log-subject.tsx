@@ -1,0 +1,98 @@
+import CircleDotIcon from 'lucide-react-native/icons/circle-dot';
+import ClockIcon from 'lucide-react-native/icons/clock';
+import CpuIcon from 'lucide-react-native/icons/cpu';
+import PencilIcon from 'lucide-react-native/icons/pencil';
+import StickyNoteIcon from 'lucide-react-native/icons/sticky-note';
+import UnplugIcon from 'lucide-react-native/icons/unplug';
+import type { ReactElement } from 'react';
+import { View } from 'react-native-css/components';
+import { Button } from '../../../components/ui/button';
+import { Icon } from '../../../components/ui/icon';
+import { Notice } from '../../../components/ui/notice';
+import { Pressable } from '../../../components/ui/pressable';
+import { Text } from '../../../components/ui/text';
+import { formatCount } from '../../../lib/format';
+import { useServices } from '../../../platform/services.context';
+import {
+  formatCalibration,
+  formatLogDate,
+  formatLogSize,
+  getLogTitle
+} from '../../logs/log-format';
+import type { LogSummary } from '../../logs/log.types';
+import type { OpenedLog } from '../open-log';
+import { FactLine } from './fact-line';
+
+interface LogSubjectProps {
+  log: OpenedLog;
+  /** Follows renames and appends, unlike `log.session`. */
+  summary: LogSummary;
+  onRename: () => void;
+  onReload: () => void;
+}
+
+/** What the log is: its name, size, calibration, note and state. */
+export function LogSubject({
+  log: { session, columns },
+  summary,
+  onRename,
+  onReload
+}: LogSubjectProps): ReactElement {
+  const nowMs = useServices().clock.getEpochMs();
+  const title = getLogTitle(summary);
+  const calibration = formatCalibration(session.calibration);
+
+  return (
+    <View className="gap-1">
+      <Pressable
+        aria-label={`${title}, rename or add a note`}
+        onPress={onRename}
+        className="min-h-11"
+      >
+        <View className="flex-row items-center gap-2">
+          <Text variant="headline" className="shrink">
+            {title}
+          </Text>
+          <Icon icon={PencilIcon} tone="mutedForeground" size={15} />
+        </View>
+        <Text variant="label" tone="mutedForeground">
+          {formatLogDate(summary.startedAt, nowMs)} · {formatLogSize(summary)}
+        </Text>
+      </Pressable>
+      {calibration !== null && <FactLine icon={CpuIcon} text={calibration} />}
+      {summary.note !== '' && (
+        <FactLine icon={StickyNoteIcon} text={summary.note} />
+      )}
+      {session.isTimeRebuilt && (
+        <FactLine
+          icon={ClockIcon}
+          text="The file’s times repeated, so its rows were spread evenly over the same duration."
+        />
+      )}
+      {summary.state === 'interrupted' && (
+        <FactLine
+          icon={UnplugIcon}
+          tone="warning"
+          text="Interrupted. The rows up to that moment were kept."
+        />
+      )}
+      {summary.state === 'recording' && (
+        <Notice
+          icon={CircleDotIcon}
+          tone="danger"
+          title="Still recording"
+          description={`The graph shows the first ${formatCount(columns.timesMs.length, 'row')}.`}
+          action={
+            <Button
+              label="Update"
+              variant="secondary"
+              size="small"
+              onPress={onReload}
+            />
+          }
+          className="mt-1"
+        />
+      )}
+    </View>
+  );
+}

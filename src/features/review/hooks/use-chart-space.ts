@@ -1,0 +1,27 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** The height of everything but the lanes that should fit on the screen. */
+const RESERVED_HEIGHTS = { portrait: 330, landscape: 132 };
+const MIN_CHART_HEIGHT = 240;
+
+interface ChartSpace {
+  isLandscape: boolean;
+  chartHeight: number;
+}
+
+export function useChartSpace(): ChartSpace {
+  const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const isLandscape = width > height;
+  const reservedHeight =
+    top + bottom + RESERVED_HEIGHTS[isLandscape ? 'landscape' : 'portrait'];
+
+  return {
+    isLandscape,
+    chartHeight: Math.max(
+      height - reservedHeight,
+      isLandscape ? MIN_CHART_HEIGHT : width
+    )
+  };
+}

@@ -1,0 +1,83 @@
+import { getDecimalPlaces } from '../../lib/channel';
+import {
+  convertDecimalPlaces,
+  convertValue,
+  findConversion,
+  getDisplayConversion,
+  type UnitConversion,
+  type UnitSystem
+} from '../../lib/units';
+import type { ChartLane, ChartSeries } from '../graph/chart.types';
+import { getMaxTimeStepMs } from '../graph/time-axis';
+import { createTrace, type Trace } from '../graph/trace';
+import type { LogColumns } from '../logs/log.types';
+import { listGroupIndexes, type LaneGroup } from './lane-groups';
+
+async function loadTrace(
+  { timesMs, readChannel }: LogColumns,
+  channelIndex: number,
+  conversion: UnitConversion
+): Promise<Trace> {
+  const values = await readChannel(channelIndex);
+  const isIdentity = conversion.scale === 1 && conversion.offset === 0;
+
+  return createTrace({
+    xValues: timesMs,
+    yValues: isIdentity
+      ? values
+      : values.map(value => convertValue(value, conversion)),
+    maxXStep: getMaxTimeStepMs(timesMs)
+  });
+}
+
+/** The lane takes the display unit and the decimals of its first channel. */
+async function loadLane(
+  columns: LogColumns,
+  group: LaneGroup,
+  firstColorIndex: number,
+  units: UnitSystem
+): Promise<ChartLane> {
+  const firstChannel = columns.channels[group.channelIndexes[0]];
+  const laneConversion = getDisplayConversion(firstChannel, units);
+
+  async function loadSeries(
+    channelIndex: number,
+    seriesIndex: number
+  ): Promise<ChartSeries> {
+    const { name, unit } = columns.channels[channelIndex];
+    const isTarget = channelIndex === group.targetIndex;
+    const conversion =
+      findConversion(unit, laneConversion.unit) ?? laneConversion;
+
+    return {
+      name,
+      label: isTarget ? 'Target' : name,
+      appearance: isTarget
+        ? 'target'
+        : { colorIndex: firstColorIndex + seriesIndex },
+      trace: await loadTrace(columns, channelIndex, conversion)
+    };
+  }
+
+  return {
+    key: group.channelIndexes.join(),
+    title: null,
+    unit: laneConversion.unit,
+    decimalPlaces: convertDecimalPlaces(
+      getDecimalPlaces(firstChannel),
+      laneConversion
+    ),
+    series: await Promise.all(listGroupIndexes(group).map(loadSeries))
+  };
+}
+
+/** Reads only the channels of `groups`, and indexes them for drawing. */
+export function loadLogLanes(
+  columns: LogColumns,
+  groups: readonly LaneGroup[],
+  units: UnitSystem
+): Promise<ChartLane[]> {
+  return Promise.all(
+    groups.map((group, laneIndex) => loadLane(columns, group, laneIndex, units))
+  );
+}
