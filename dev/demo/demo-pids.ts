@@ -25,7 +25,7 @@ const DEMO_ROWS: readonly DemoRow[] = [
   ['Knock Cyl 2', 'kb', createCarPid(0x200b), '°', 0, -5, 1, 'Default|BAR_H;Ignition|BAR_H|1', KNOCK_LIMIT],
   ['Lambda', 'l', createCarPid(0x10c0), 'λ', 0.6, 1.3, 2, 'Default|BAR_H;Fuel|ROUND|0', { warnMax: 1.1 }],
   ['Intake Temp', 'iat', createCarPid(0x1001), '°C', 0, 70, 0, 'Default|BAR_V', { warnMax: 60 }],
-  ['Gear', 'g', createCarPid(0x210f), '', 0, 7, 0, 'Default|NUMBER'],
+  ['Gear', 'g', createCarPid(0x210f), 'gear', 0, 7, 0, 'Default|NUMBER'],
   ['Ignition', 'ign', createCarPid(0xd000e59c), '°', -10, 40, 1, 'Default|NUMBER;Ignition|ROUND|4'],
   ['Oil Temp', 'oil', createCarPid(0x202f), '°C', 40, 150, 0, 'Default|BAR_V', { warnMax: 130 }],
 

@@ -5,7 +5,7 @@ import type { CarScript, SentValue } from '../simulator.types';
 import type { Timeline } from '../timeline';
 import { createController, type SimulatedController } from './controller';
 import { createDrive } from './drive';
-import type { DriveVariable } from './drive-variables';
+import type { DriveVariable } from './drive.types';
 import type { EngineCalibration } from './engine-calibration';
 import { isRamAddress, readMeasurement } from './measurement';
 

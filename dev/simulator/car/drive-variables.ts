@@ -1,3 +1,9 @@
+import type {
+  AirVariable,
+  CombustionVariable,
+  DriveVariables,
+  TransmissionVariable
+} from './drive.types';
 import type { EngineCalibration } from './engine-calibration';
 import {
   AMBIENT_PRESSURE_KPA,
@@ -5,10 +11,6 @@ import {
   getProgress,
   type PowertrainState
 } from './powertrain';
-
-/** What the car's sensors read. A name ends in its unit, where it has one. */
-export type DriveVariables = ReturnType<typeof computeDriveVariables>;
-export type DriveVariable = keyof DriveVariables;
 
 interface DriveSnapshot {
   state: PowertrainState;
@@ -18,7 +20,10 @@ interface DriveSnapshot {
   getNoise(amplitude: number): number;
 }
 
-function computeAirVariables({ state, getNoise }: DriveSnapshot) {
+function computeAirVariables({
+  state,
+  getNoise
+}: DriveSnapshot): Record<AirVariable, number> {
   const { engineRpm, manifoldKpa, manifoldTargetKpa } = state;
   const boostShare = getProgress(manifoldKpa, AMBIENT_PRESSURE_KPA, 280);
   const airMassMg = manifoldKpa * 5.1;
@@ -38,7 +43,9 @@ function computeAirVariables({ state, getNoise }: DriveSnapshot) {
   };
 }
 
-function computeCombustionVariables(snapshot: DriveSnapshot) {
+function computeCombustionVariables(
+  snapshot: DriveSnapshot
+): Record<CombustionVariable, number> {
   const { state, calibration, knockDegrees, getNoise } = snapshot;
   const load = getProgress(state.manifoldKpa, 90, 230);
   const lambdaTarget = 1 - (1 - calibration.fullLoadLambda) * load;
@@ -71,7 +78,10 @@ function computeCombustionVariables(snapshot: DriveSnapshot) {
 }
 
 /** Odd gears use clutch 1 and even gears clutch 2. */
-function computeTransmissionVariables({ state, getNoise }: DriveSnapshot) {
+function computeTransmissionVariables({
+  state,
+  getNoise
+}: DriveSnapshot): Record<TransmissionVariable, number> {
   const { gear, speedKph, torqueNm } = state;
   const isOddGear = gear % 2 === 1;
   const engagedBar = 2.5 + Math.max(torqueNm, 0) / 38 + getNoise(0.05);
@@ -92,7 +102,7 @@ function computeTransmissionVariables({ state, getNoise }: DriveSnapshot) {
   };
 }
 
-export function computeDriveVariables(snapshot: DriveSnapshot) {
+export function computeDriveVariables(snapshot: DriveSnapshot): DriveVariables {
   const { state, getNoise } = snapshot;
 
   return {

@@ -1,4 +1,5 @@
-import { computeDriveVariables, type DriveVariables } from './drive-variables';
+import { computeDriveVariables } from './drive-variables';
+import type { DriveVariables } from './drive.types';
 import type { EngineCalibration } from './engine-calibration';
 import {
   type DriverInput,

@@ -1,5 +1,5 @@
 import type { Controller } from '../../../src/protocol/controller';
-import type { DriveVariable } from './drive-variables';
+import type { DriveVariable } from './drive.types';
 import { encodeSignal, type Reading, type Signal } from './signal';
 import {
   ENGINE_ADDRESSES,

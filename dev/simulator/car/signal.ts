@@ -1,5 +1,5 @@
 import { type Bytes, encodeLittleEndian } from '../bytes';
-import type { DriveVariable } from './drive-variables';
+import type { DriveVariable } from './drive.types';
 
 export const INTEGER_TYPES = {
   u8: { byteCount: 1, min: 0, max: 0xff },
