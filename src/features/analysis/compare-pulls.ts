@@ -6,49 +6,14 @@ import {
   getDisplayConversion,
   type UnitSystem
 } from '../../lib/units';
-import type {
-  ComparisonChange,
-  ComparisonSeries,
-  PullComparison,
-  PullSource
-} from './analysis.types';
-import { describeChange } from './comparison/describe-change';
-import { matchGears } from './comparison/match-gears';
-import {
-  mapPair,
-  pairBoost,
-  pairChannel,
-  pairIgnition,
-  pairKnock,
-  pairLambda,
-  readRolePair,
-  type Pair,
-  type PairedQuantity,
-  type PairingResult
-} from './comparison/paired-quantities';
-import {
-  createCommonRpms,
-  findRowPositions,
-  interpolateRows,
-  sliceCoveredRows
-} from './comparison/rpm-axis';
-import { formatRpm } from './pull-format';
+import type { PullComparison, PullSource } from './analysis.types';
+import { compareQuantities } from './comparison/compare-quantities';
+import { compareTimes } from './comparison/compare-times';
+import type { ComparisonPart } from './comparison/describe-change';
+import { mapPair, readRolePair } from './comparison/paired-quantities';
+import { createCommonRpms, findRowPositions } from './comparison/rpm-axis';
 import { readRoleSeries, sliceRows } from './role-series';
-import { getMax, getMean, getMin } from './statistics';
-
-/** A pull that starts this much earlier enters the range already spooled. */
-const MAX_START_DIFFERENCE_RPM = 500;
-/** Below this share of the range, a mean or a peak would mislead. */
-const MIN_READ_FRACTION = 0.8;
-
-type Statistic = 'Peak' | 'Worst' | 'Mean';
-
-/** What one quantity adds to a comparison. */
-interface ComparisonPart {
-  series?: ComparisonSeries;
-  changes?: ComparisonChange[];
-  note?: string;
-}
+import { getMean } from './statistics';
 
 export function getCommonChannelNames(
   baselineChannels: readonly Channel[],
@@ -85,137 +50,6 @@ async function formatIntakeTemperature(
   return formatQuantity(convertValue(mean, conversion), 0, conversion.unit);
 }
 
-async function compareTimes(
-  sources: Pair<PullSource>,
-  pullRpms: Pair<Float64Array>,
-  rowPositions: Pair<Float64Array>
-): Promise<ComparisonPart> {
-  const gearMatch = await matchGears(sources, pullRpms);
-
-  if (gearMatch !== 'same') {
-    return {
-      note:
-        gearMatch === 'different'
-          ? 'Time is not compared: the pulls are in different gears.'
-          : 'Time is not compared: the pulls may be in different gears.'
-    };
-  }
-
-  const seconds = mapPair(sources, ({ columns, pull }, side) => {
-    const timesMs = interpolateRows(
-      sliceRows(columns.timesMs, pull),
-      rowPositions[side]
-    );
-
-    return (timesMs[timesMs.length - 1] - timesMs[0]) / 1000;
-  });
-  const startDifferenceRpm = Math.abs(
-    sources[0].pull.startRpm - sources[1].pull.startRpm
-  );
-  const isFair = startDifferenceRpm <= MAX_START_DIFFERENCE_RPM;
-
-  return {
-    changes: [
-      describeChange(seconds, {
-        label: 'Time',
-        unit: 's',
-        decimalPlaces: 2,
-        betterDirection: isFair ? 'lower' : null
-      })
-    ],
-    note: isFair
-      ? undefined
-      : `One pull started ${formatRpm(startDifferenceRpm)} earlier, so its turbo had a head start.`
-  };
-}
-
-function isMostlyRead(values: Float64Array): boolean {
-  const unreadCount = values.filter(Number.isNaN).length;
-
-  return 1 - unreadCount / values.length >= MIN_READ_FRACTION;
-}
-
-function compareQuantity(
-  { values, ...format }: PairedQuantity,
-  statistics: readonly Statistic[],
-  rowPositions: Pair<Float64Array>,
-  subject: string
-): ComparisonPart {
-  const gridValues = mapPair(values, (rows, side) =>
-    interpolateRows(rows, rowPositions[side])
-  );
-  const series = {
-    ...format,
-    baselineValues: gridValues[0],
-    candidateValues: gridValues[1]
-  };
-
-  if (!gridValues.every(isMostlyRead)) {
-    return {
-      series,
-      note: `${format.label} has too many missing readings to be summed up.`
-    };
-  }
-
-  // Extremes come from the rows, since the grid can step over one.
-  const coveredRows = mapPair(values, (rows, side) =>
-    sliceCoveredRows(rows, rowPositions[side])
-  );
-  const results: Record<Statistic, Pair<number>> = {
-    Peak: mapPair(coveredRows, getMax),
-    Worst: mapPair(coveredRows, getMin),
-    Mean: mapPair(gridValues, getMean)
-  };
-  const changes = statistics.map(statistic =>
-    describeChange(results[statistic], {
-      ...format,
-      label: `${statistic} ${subject}`,
-      betterDirection: statistic === 'Worst' ? 'higher' : null
-    })
-  );
-
-  return { series, changes };
-}
-
-async function compareQuantities(
-  sources: Pair<PullSource>,
-  rowPositions: Pair<Float64Array>,
-  units: UnitSystem,
-  extraChannelNames: readonly string[]
-): Promise<ComparisonPart[]> {
-  const parts: ComparisonPart[] = [];
-
-  function addPart(
-    result: PairingResult,
-    statistics: Statistic[],
-    subject?: string
-  ): void {
-    if (typeof result === 'string') {
-      parts.push({ note: result });
-    } else if (!parts.some(part => part.series?.label === result.label)) {
-      parts.push(
-        compareQuantity(
-          result,
-          statistics,
-          rowPositions,
-          subject ?? result.label.toLowerCase()
-        )
-      );
-    }
-  }
-
-  addPart(await pairBoost(sources, units), ['Peak', 'Mean']);
-  addPart(await pairIgnition(sources), ['Mean']);
-  addPart(await pairKnock(sources), ['Worst']);
-  addPart(await pairLambda(sources), ['Mean']);
-
-  for (const name of extraChannelNames) {
-    addPart(await pairChannel(sources, name, units), ['Mean'], name);
-  }
-
-  return parts;
-}
-
 /** Overlays two pulls against engine speed, in the user's display units. */
 export async function comparePulls(
   baseline: PullSource,
@@ -231,14 +65,11 @@ export async function comparePulls(
   ];
 
   if (engineSpeeds && rpms.length > 0) {
-    const pullRpms = mapPair(engineSpeeds, ({ values }, side) =>
-      sliceRows(values, sources[side].pull)
-    );
-    const rowPositions = mapPair(pullRpms, rows =>
-      findRowPositions(rows, rpms)
+    const rowPositions = mapPair(engineSpeeds, ({ values }, side) =>
+      findRowPositions(sliceRows(values, sources[side].pull), rpms)
     );
     parts = [
-      await compareTimes(sources, pullRpms, rowPositions),
+      await compareTimes(sources, rpms, rowPositions),
       ...(await compareQuantities(
         sources,
         rowPositions,

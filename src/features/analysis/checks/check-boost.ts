@@ -20,7 +20,7 @@ import { checkTarget } from './check-target';
 import { formatRowRpm, isFullyRead, type PullRows } from './pull-rows';
 import { BOOST_TOLERANCE_KPA, findSpooledRanges } from './spool';
 
-export interface BoostResult {
+interface BoostResult {
   findings: Finding[];
   /** Empty when the turbo did not spool, or when that cannot be told. */
   spooledRanges: readonly RowRange[];
@@ -59,6 +59,58 @@ function skipCheck(finding: Finding): BoostResult {
   return { findings: [finding], spooledRanges: [] };
 }
 
+function checkExcess(
+  rows: PullRows,
+  [actual, target]: readonly [Series, Series],
+  excessKpa: Float64Array,
+  spooledRanges: readonly RowRange[],
+  units: UnitSystem
+): Finding[] {
+  const { channel } = actual;
+  const describeError = (index: number): string =>
+    `${channel.name} ${formatKpa(Math.abs(excessKpa[index]), channel, units)} ${excessKpa[index] < 0 ? 'low' : 'high'}`;
+  const rule = { tolerance: BOOST_TOLERANCE_KPA, describeError };
+  const missIndex = findClosestMiss(rows, excessKpa);
+
+  if (missIndex !== -1) {
+    return [
+      {
+        check: 'boost',
+        severity: 'warning',
+        title: 'Boost never reached target',
+        detail: `${describeError(missIndex)} at best, at ${formatRowRpm(rows, missIndex)}`,
+        timeMs: rows.timesMs[missIndex],
+        channelIndexes: [actual.channelIndex, target.channelIndex]
+      }
+    ];
+  }
+
+  return checkTarget(rows, {
+    check: 'boost',
+    actual,
+    target,
+    ranges: spooledRanges,
+    rules: [
+      {
+        ...rule,
+        title: 'Boost over target',
+        errors: excessKpa,
+        maxSeverity: 'danger'
+      },
+      {
+        ...rule,
+        title: 'Boost under target',
+        errors: excessKpa.map(kpa => -kpa),
+        maxSeverity: 'warning'
+      }
+    ],
+    passed: {
+      title: 'Boost on target',
+      detail: `${channel.name} had no lasting error of ${formatKpa(BOOST_TOLERANCE_KPA, channel, units)} once spooled`
+    }
+  });
+}
+
 export function checkBoost(
   rows: PullRows,
   actual: Series | null,
@@ -69,8 +121,7 @@ export function checkBoost(
     return skipCheck(createNotLogged('boost', actual));
   }
 
-  const { name } = actual.channel;
-  const bothNames = `${name} and ${target.channel.name}`;
+  const bothNames = `${actual.channel.name} and ${target.channel.name}`;
   const actualKpa = sliceRowsInUnit(actual, rows.range, 'kPa');
   const targetKpa = sliceRowsInUnit(target, rows.range, 'kPa');
 
@@ -90,47 +141,15 @@ export function checkBoost(
 
   const excessKpa = actualKpa.map((kpa, index) => kpa - targetKpa[index]);
   const spooledRanges = findSpooledRanges(rows, { actualKpa, targetKpa });
-  const describeError = (index: number): string =>
-    `${name} ${formatKpa(Math.abs(excessKpa[index]), actual.channel, units)} ${excessKpa[index] < 0 ? 'low' : 'high'}`;
-  const missIndex = findClosestMiss(rows, excessKpa);
-  const rule = { tolerance: BOOST_TOLERANCE_KPA, describeError };
 
-  const findings: Finding[] =
-    missIndex === -1
-      ? checkTarget(rows, {
-          check: 'boost',
-          actual,
-          target,
-          ranges: spooledRanges,
-          rules: [
-            {
-              ...rule,
-              title: 'Boost over target',
-              errors: excessKpa,
-              maxSeverity: 'danger'
-            },
-            {
-              ...rule,
-              title: 'Boost under target',
-              errors: excessKpa.map(kpa => -kpa),
-              maxSeverity: 'warning'
-            }
-          ],
-          passed: {
-            title: 'Boost on target',
-            detail: `${name} held within ${formatKpa(BOOST_TOLERANCE_KPA, actual.channel, units)} once spooled`
-          }
-        })
-      : [
-          {
-            check: 'boost',
-            severity: 'warning',
-            title: 'Boost never reached target',
-            detail: `At best ${describeError(missIndex)}, at ${formatRowRpm(rows, missIndex)}`,
-            timeMs: rows.timesMs[missIndex],
-            channelIndexes: [actual.channelIndex, target.channelIndex]
-          }
-        ];
-
-  return { findings, spooledRanges };
+  return {
+    findings: checkExcess(
+      rows,
+      [actual, target],
+      excessKpa,
+      spooledRanges,
+      units
+    ),
+    spooledRanges
+  };
 }

@@ -15,7 +15,7 @@ import { findTimeIndex, type PullRows } from './pull-rows';
 const LAMBDA_TOLERANCE = 0.05;
 const FUEL_PRESSURE_TOLERANCE_PERCENT = 10;
 /** Fuelling is checked after this long even if the turbo is still spooling. */
-const MAX_SPOOL_MS = 1000;
+const MAX_SPOOL_MS = 700;
 
 /**
  * While the turbo spools, scavenged air makes the sensor read lean and the
@@ -77,7 +77,7 @@ export function checkLambda(
     ],
     passed: {
       title: 'Not lean of target',
-      detail: `${actual.channel.name} held under ${formatLambda(LAMBDA_TOLERANCE)} above target once spooled`
+      detail: `${actual.channel.name} had no lasting rise of ${formatLambda(LAMBDA_TOLERANCE)} over target`
     }
   });
 }
@@ -127,7 +127,7 @@ export function checkFuelPressure(
     ],
     passed: {
       title: 'Fuel pressure on target',
-      detail: `${name} held above ${100 - FUEL_PRESSURE_TOLERANCE_PERCENT} % of target once spooled`
+      detail: `${name} had no lasting drop of ${FUEL_PRESSURE_TOLERANCE_PERCENT} %`
     }
   });
 }

@@ -1,6 +1,13 @@
 import { formatQuantity } from '../../../lib/format';
-import type { ComparisonChange } from '../analysis.types';
+import type { ComparisonChange, ComparisonSeries } from '../analysis.types';
 import { mapPair, type Pair } from './paired-quantities';
+
+/** What one quantity adds to a comparison. */
+export interface ComparisonPart {
+  series?: ComparisonSeries;
+  changes?: ComparisonChange[];
+  note?: string;
+}
 
 interface ChangeFormat {
   label: string;

@@ -1,26 +1,15 @@
 import type { PullSource } from '../analysis.types';
-import { sliceRows, sliceRowsInUnit } from '../role-series';
+import { sliceRows } from '../role-series';
 import { getMedian } from '../statistics';
 import { mapPair, readRolePair, type Pair } from './paired-quantities';
 
 /** Neighbouring gears differ by 15 % or more; tyres and slip by a few. */
 const MAX_RATIO_DIFFERENCE = 0.06;
 
-export type GearMatch = 'same' | 'different' | 'unknown';
+type GearMatch = 'same' | 'different' | 'unknown';
 
-/** Road speed per engine speed shows the gear, however a list numbers it. */
-async function matchSpeedRatios(
-  sources: Pair<PullSource>,
-  pullRpms: Pair<Float64Array>
-): Promise<GearMatch> {
-  const speeds = await readRolePair(sources, 'vehicleSpeed');
-  const [baseline, candidate] = mapPair(sources, ({ pull }, side) => {
-    const kmh = speeds && sliceRowsInUnit(speeds[side], pull, 'km/h');
-
-    return kmh
-      ? getMedian(kmh.map((speed, index) => speed / pullRpms[side][index]))
-      : NaN;
-  });
+function matchSpeedRatios(speedRatios: Pair<Float64Array>): GearMatch {
+  const [baseline, candidate] = mapPair(speedRatios, getMedian);
 
   if (!(baseline > 0 && candidate > 0)) {
     return 'unknown';
@@ -53,9 +42,10 @@ async function matchGearValues(sources: Pair<PullSource>): Promise<GearMatch> {
   return baseline === candidate ? 'same' : 'different';
 }
 
+/** `speedRatios`, road speed per rpm, show a gear however a list numbers it. */
 export async function matchGears(
   sources: Pair<PullSource>,
-  pullRpms: Pair<Float64Array>
+  speedRatios: Pair<Float64Array>
 ): Promise<GearMatch> {
   const [baseline, candidate] = mapPair(sources, ({ pull }) => pull.gear);
 
@@ -63,7 +53,7 @@ export async function matchGears(
     return baseline === candidate ? 'same' : 'different';
   }
 
-  const match = await matchSpeedRatios(sources, pullRpms);
+  const match = matchSpeedRatios(speedRatios);
 
   return match === 'unknown' ? matchGearValues(sources) : match;
 }

@@ -12,6 +12,9 @@ import {
   type ValueRange
 } from './value-ranges';
 
+/** Such as "45 %" or "1,234.5", but not a date or a time of day. */
+const DECORATED_NUMBER_PATTERN = /^\W*\d(?!\d*[-/.:]\d+[-/.:]\d)/;
+
 export interface LogBody {
   loggedTimesMs: number[];
   /** One per channel. */
@@ -43,9 +46,9 @@ export async function readLogBody(
     ranges = ranges.map((range, index) => extendRange(range, chunk[index]));
 
     textCells.forEach(({ cell, lineNumber }, index) => {
-      if (hasValues(ranges[index])) {
+      if (hasValues(ranges[index]) || DECORATED_NUMBER_PATTERN.test(cell)) {
         throw new UserError(
-          `Line ${lineNumber}: “${cell}” under ${channels[index].name} is not a number.`
+          `Line ${lineNumber}: “${cell}” under ${channels[index].name} is not a plain number.`
         );
       }
     });

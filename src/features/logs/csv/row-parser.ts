@@ -1,4 +1,5 @@
 import { createCsvNumberParser } from '../../../lib/csv';
+import { parseDecimal } from '../../../lib/decimal';
 import { UserError } from '../../../lib/errors';
 import type { LogHeader } from './log-header';
 import { createTimeParser } from './time-parser';
@@ -12,7 +13,7 @@ interface TextCell {
 }
 
 export interface RowParser {
-  /** True for a blank row and for a repeat of the header. */
+  /** True for a row with no time and no number, and for a repeated header. */
   isFiller(cells: readonly string[]): boolean;
   /** Writes the row's values at `rowIndex` of `columns` and returns its time. */
   parseRow(
@@ -59,8 +60,9 @@ export function createRowParser(header: LogHeader): RowParser {
   return {
     textCells,
     isFiller: cells =>
-      cells.every(isBlank) ||
-      cells.every((cell, index) => cell.trim() === headerCells[index]),
+      isBlank(cells[timeCellIndex] ?? '')
+        ? cells.every(cell => parseDecimal(cell) === null)
+        : cells.every((cell, index) => cell.trim() === headerCells[index]),
     parseRow(cells, lineNumber, columns, rowIndex) {
       if (!cells.slice(namedCellCount).every(isBlank)) {
         throw new UserError(
