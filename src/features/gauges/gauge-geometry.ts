@@ -1,11 +1,11 @@
 import type { GaugeStyle } from '../../lib/gauge-style';
 import type { Rect, Size } from './gauge.types';
 
-export const GAUGE_PADDING = 12;
+const GAUGE_PADDING = 12;
 export const TRACK_THICKNESS = 9;
 /** Degrees clockwise from three o'clock. */
-export const ARC_START_DEGREES = 150;
-export const ARC_SWEEP_DEGREES = 240;
+export const ARC_START_DEGREES = 146;
+export const ARC_SWEEP_DEGREES = 248;
 /** The height of a numeral as a share of its font size. */
 export const NUMERAL_HEIGHT_RATIO = 0.72;
 
@@ -14,7 +14,7 @@ const CAPTION_FONT_SIZE = 12;
 const UNIT_FONT_SIZE = 13;
 const SPACING = 8;
 const RANGE_LABEL_HEIGHT = 16;
-/** An arc that ends 30° below its centre is 1.5 radii high. */
+/** The arc's caps are centred about 30° below its centre: 1.5 radii from its top. */
 const ARC_HEIGHT_RATIO = 1.5;
 /** A smaller arc gives up its range labels to keep the numerals large. */
 const MIN_LABELLED_ARC_RADIUS = 56;
@@ -31,6 +31,7 @@ export interface ArcTrack {
   hasRangeLabels: boolean;
 }
 
+/** Runs from the tip of one rounded end to the tip of the other. */
 export type Track = ArcTrack | { shape: 'line'; start: Point; end: Point };
 
 interface BodyGeometry {
@@ -54,9 +55,9 @@ export function getGaugeHeight(
 ): number {
   const baseHeight = {
     ROUND: Math.min(width * 0.72 + 72, 216),
-    BAR_H: 132,
-    BAR_V: 116,
-    NUMBER: 116
+    BAR_H: 128,
+    BAR_V: 112,
+    NUMBER: 112
   }[style];
 
   return Math.round(
@@ -72,7 +73,7 @@ export function getGaugeGeometry(
   const right = size.width - GAUGE_PADDING;
   const footerFontSize = CAPTION_FONT_SIZE * textScale;
   const footerBaseline = size.height - GAUGE_PADDING - 1;
-  const sideTrackWidth = style === 'BAR_V' ? TRACK_THICKNESS + 12 : 0;
+  const sideTrackWidth = style === 'BAR_V' ? TRACK_THICKNESS + 10 : 0;
   const header = {
     x: GAUGE_PADDING,
     y: GAUGE_PADDING - 2,
@@ -91,7 +92,7 @@ export function getGaugeGeometry(
     track,
     value,
     unit: {
-      baseline: value.baseline + (style === 'ROUND' ? unitFontSize + 3 : 0),
+      baseline: value.baseline + (style === 'ROUND' ? unitFontSize + 4 : 0),
       fontSize: unitFontSize,
       maxWidth: (value.right - value.left) * (style === 'ROUND' ? 0.9 : 0.36)
     },
@@ -109,9 +110,9 @@ function getBodyGeometry(
   body: Rect,
   contentRight: number
 ): BodyGeometry {
-  const capRadius = TRACK_THICKNESS / 2;
-  const trackBottom = body.y + body.height - capRadius - 2;
-  const trackRight = contentRight - capRadius;
+  const trackBottom = body.y + body.height - 2;
+  const horizontalTrackY = trackBottom - TRACK_THICKNESS / 2;
+  const verticalTrackX = contentRight - TRACK_THICKNESS / 2;
 
   switch (style) {
     case 'ROUND':
@@ -120,8 +121,8 @@ function getBodyGeometry(
       return {
         track: {
           shape: 'line',
-          start: { x: body.x + capRadius, y: trackBottom },
-          end: { x: trackRight, y: trackBottom }
+          start: { x: body.x, y: horizontalTrackY },
+          end: { x: contentRight, y: horizontalTrackY }
         },
         value: fitValue({ ...body, height: body.height - 2 * SPACING })
       };
@@ -129,8 +130,8 @@ function getBodyGeometry(
       return {
         track: {
           shape: 'line',
-          start: { x: trackRight, y: trackBottom },
-          end: { x: trackRight, y: GAUGE_PADDING + capRadius }
+          start: { x: verticalTrackX, y: trackBottom },
+          end: { x: verticalTrackX, y: GAUGE_PADDING }
         },
         value: fitValue(body)
       };
@@ -140,7 +141,7 @@ function getBodyGeometry(
 }
 
 function fitValue(area: Rect): BodyGeometry['value'] {
-  const fontSize = Math.min(area.height * 0.78, area.width * 0.38);
+  const fontSize = Math.min(area.height * 0.82, area.width * 0.38);
 
   return {
     left: area.x,
@@ -168,15 +169,15 @@ function getRoundGeometry(body: Rect): BodyGeometry {
     x: body.x + body.width / 2,
     y: body.y + (spareHeight + TRACK_THICKNESS) / 2 + radius
   };
-  const valueHalfWidth = radius - TRACK_THICKNESS - SPACING;
+  const valueHalfWidth = radius - TRACK_THICKNESS - 4;
 
   return {
     track: { shape: 'arc', center, radius, hasRangeLabels },
     value: {
       left: center.x - valueHalfWidth,
       right: center.x + valueHalfWidth,
-      baseline: center.y + radius * 0.14,
-      fontSize: radius * 0.6
+      baseline: center.y + radius * 0.12,
+      fontSize: radius * 0.55
     }
   };
 }

@@ -28,11 +28,11 @@ const CONTENTS: Record<
   },
   connecting: {
     icon: BluetoothSearchingIcon,
-    description: 'Keep the adapter plugged in.'
+    description: 'Gauges start in a moment.'
   },
   disconnected: {
     icon: BluetoothOffIcon,
-    description: 'Plug in the adapter and switch the ignition on.'
+    description: 'Plug in, ignition on.'
   }
 };
 

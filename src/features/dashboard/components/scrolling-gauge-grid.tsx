@@ -10,6 +10,7 @@ import { useDisplayGauges } from '../hooks/use-display-gauges';
 import { useGaugeFeed } from '../hooks/use-gauge-feed';
 import { useLayoutSize } from '../hooks/use-layout-size';
 import { RESET_HINT, useResetExtremes } from '../hooks/use-reset-extremes';
+import { BottomFade } from './bottom-fade';
 
 const GUTTER = 16;
 /** Sections within about this distance of the viewport are mounted. */
@@ -41,29 +42,34 @@ export function ScrollingGaugeGrid({ tab }: { tab: GaugeTab }): ReactElement {
   }, [tab.name]);
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      className="flex-1"
-      contentContainerStyle={{ paddingHorizontal: GUTTER }}
-      scrollEventThrottle={32}
-      onLayout={handleLayout}
-      onScroll={({ nativeEvent: { contentOffset } }) =>
-        setScrollOffset(Math.round(contentOffset.y / SCROLL_STEP) * SCROLL_STEP)
-      }
-    >
-      {sections.map(({ top, height, gauges: sectionGauges }, index) => (
-        <View key={index} style={{ height }}>
-          {top < scrollOffset + viewport.height + OVERSCAN &&
-            top + height > scrollOffset - OVERSCAN && (
-              <GaugeGrid
-                gauges={sectionGauges}
-                feed={feed}
-                theme={theme}
-                actions={actions}
-              />
-            )}
-        </View>
-      ))}
-    </ScrollView>
+    <View className="flex-1">
+      <ScrollView
+        ref={scrollViewRef}
+        className="flex-1"
+        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: 8 }}
+        scrollEventThrottle={32}
+        onLayout={handleLayout}
+        onScroll={({ nativeEvent: { contentOffset } }) =>
+          setScrollOffset(
+            Math.round(contentOffset.y / SCROLL_STEP) * SCROLL_STEP
+          )
+        }
+      >
+        {sections.map(({ top, height, gauges: sectionGauges }, index) => (
+          <View key={index} style={{ height }}>
+            {top < scrollOffset + viewport.height + OVERSCAN &&
+              top + height > scrollOffset - OVERSCAN && (
+                <GaugeGrid
+                  gauges={sectionGauges}
+                  feed={feed}
+                  theme={theme}
+                  actions={actions}
+                />
+              )}
+          </View>
+        ))}
+      </ScrollView>
+      <BottomFade />
+    </View>
   );
 }

@@ -13,8 +13,12 @@ import { useLinkStatus } from '../hooks/use-link-status';
 import { STARTER_PIDS } from '../starter-pids';
 import { SetupStep } from './setup-step';
 
+interface SetupGuideProps {
+  onImport: () => void;
+}
+
 /** Takes the place of the gauges while the PID list is empty. */
-export function SetupGuide(): ReactElement {
+export function SetupGuide({ onImport }: SetupGuideProps): ReactElement {
   return (
     <ScrollView
       className="flex-1"
@@ -25,17 +29,16 @@ export function SetupGuide(): ReactElement {
           Two steps to live gauges
         </Text>
         <Text tone="mutedForeground">
-          Boostscope only reads from your car, and everything stays on this
-          phone.
+          No account, no internet. Everything stays on this phone.
         </Text>
       </View>
-      <PidStep />
+      <PidStep onImport={onImport} />
       <AdapterStep />
     </ScrollView>
   );
 }
 
-function PidStep(): ReactElement {
+function PidStep({ onImport }: SetupGuideProps): ReactElement {
   const navigation = useNavigation();
   const pidList = usePidList();
   const reportError = useErrorReporter();
@@ -70,7 +73,7 @@ function PidStep(): ReactElement {
           variant="secondary"
           icon={FileUpIcon}
           className="grow px-2"
-          onPress={() => navigation.navigate('Tabs', { screen: 'Pids' })}
+          onPress={onImport}
         />
         <Button
           label="Add a PID"

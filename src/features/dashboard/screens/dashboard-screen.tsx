@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Screen } from '../../../components/ui/screen';
 import { ScreenHeader } from '../../../components/ui/screen-header';
 import { useWakeLock } from '../../../platform/use-wake-lock';
+import { usePidImport } from '../../pids/hooks/use-pid-import';
 import { usePids } from '../../pids/pid-list.context';
 import { DEFAULT_TAB_NAME } from '../../pids/tab-field';
 import { usePreference } from '../../preferences/preferences.context';
@@ -18,6 +19,8 @@ import { useLinkStatus } from '../hooks/use-link-status';
 export function DashboardScreen(): ReactElement {
   const hasPids = usePids().length > 0;
   const isLive = useLinkStatus() === 'live';
+  // Held here, since the guide unmounts before the import's sheet has closed.
+  const { startImport, importOverlay } = usePidImport();
 
   useWakeLock(usePreference('keepAwake') && isLive);
 
@@ -29,7 +32,8 @@ export function DashboardScreen(): ReactElement {
         </ScreenHeader>
       }
     >
-      {hasPids ? <GaugeTabs /> : <SetupGuide />}
+      {hasPids ? <GaugeTabs /> : <SetupGuide onImport={startImport} />}
+      {importOverlay}
     </Screen>
   );
 }

@@ -60,11 +60,13 @@ function Header({
   textScale,
   geometry
 }: LabelProps): ReactElement {
-  const { name } = gauge.channel;
+  const { name, warnMin, warnMax } = gauge.channel;
+  const iconWidth =
+    warnMin === null && warnMax === null ? 0 : WARNING_ICON_SIZE;
   const { x, y, width, height } = geometry.header;
   const isNameLong =
     name.length * AVERAGE_CHARACTER_EMS * NAME_FONT_SIZE * textScale >
-    width - WARNING_ICON_SIZE;
+    width - iconWidth;
   const fontSize = isNameLong ? LONG_NAME_FONT_SIZE : NAME_FONT_SIZE;
 
   return (

@@ -78,7 +78,7 @@ function drawRangeLabels(
 
     drawText(canvas, captionFont, paints.mutedText, text, {
       x: arcEnd.x - (emWidth * fontSize) / 2,
-      baseline: arcEnd.y + TRACK_THICKNESS + RANGE_LABEL_FONT_SIZE - 1,
+      baseline: arcEnd.y + RANGE_LABEL_FONT_SIZE + 4,
       fontSize
     });
   });

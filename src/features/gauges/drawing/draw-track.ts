@@ -2,10 +2,14 @@ import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 import {
   ARC_START_DEGREES,
   ARC_SWEEP_DEGREES,
+  TRACK_THICKNESS,
   type Point,
   type Track
 } from '../gauge-geometry';
 import type { FractionSpan } from '../gauge-scale';
+
+/** Skia skips an arc without a sweep, caps included. */
+const MIN_HALF_LENGTH = 0.0005;
 
 /** Returns the point at `fraction`, `offset` outward from the centre line. */
 export function getTrackPoint(
@@ -34,13 +38,34 @@ export function getTrackPoint(
   };
 }
 
+/** Shortens `span` so that the tips of a round-capped stroke land on its ends. */
+function insetSpan(track: Track, { start, end }: FractionSpan): FractionSpan {
+  'worklet';
+
+  const trackLength =
+    track.shape === 'arc'
+      ? (track.radius * ARC_SWEEP_DEGREES * Math.PI) / 180
+      : Math.hypot(track.end.x - track.start.x, track.end.y - track.start.y);
+  const capFraction = TRACK_THICKNESS / 2 / trackLength;
+  // A span shorter than its two caps becomes a dot inside the track.
+  const middle = Math.min(
+    Math.max((start + end) / 2, capFraction),
+    1 - capFraction
+  );
+  const halfLength = Math.max((end - start) / 2 - capFraction, MIN_HALF_LENGTH);
+
+  return { start: middle - halfLength, end: middle + halfLength };
+}
+
 export function drawTrackSpan(
   canvas: SkCanvas,
   track: Track,
-  { start, end }: FractionSpan,
+  span: FractionSpan,
   paint: SkPaint
 ): void {
   'worklet';
+
+  const { start, end } = insetSpan(track, span);
 
   if (track.shape === 'line') {
     const from = getTrackPoint(track, start, 0);
@@ -61,8 +86,7 @@ export function drawTrackSpan(
       height: 2 * radius
     },
     ARC_START_DEGREES + ARC_SWEEP_DEGREES * start,
-    // Skia skips an arc without a sweep, where a line still shows its caps.
-    Math.max(ARC_SWEEP_DEGREES * (end - start), 0.1),
+    ARC_SWEEP_DEGREES * (end - start),
     false,
     paint
   );

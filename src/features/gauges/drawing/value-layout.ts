@@ -1,47 +1,82 @@
-import { formatReading } from '../../../lib/format';
+import { formatReading, UNREAD_TEXT } from '../../../lib/format';
 import { NUMERAL_HEIGHT_RATIO } from '../gauge-geometry';
 import type { Reading } from '../reading';
 import type { GaugeDrawing } from './gauge-drawing';
 import { measureText, type GlyphFont, type TextPlacement } from './glyph-font';
+
+const MAX_UNREAD_FONT_SIZE = 34;
+
+/** The widths around the end of the last digit, in ems. */
+interface ValueField {
+  text: string;
+  /** Of this value's sign and digits. */
+  numberEms: number;
+  /** Of the widest sign and digits between min and max. */
+  maxNumberEms: number;
+  /** Of the most digits between min and max. */
+  maxDigitEms: number;
+  suffixEms: number;
+}
+
+function measureField(
+  { decimalPlaces, valueSuffix }: GaugeDrawing,
+  { value, min, max }: Reading,
+  font: GlyphFont
+): ValueField {
+  'worklet';
+
+  const isUnread = Number.isNaN(value);
+  const numbers = isUnread ? [value] : [value, min, max];
+  const suffix = isUnread ? '' : valueSuffix;
+  const measureNumber = (number: number): number =>
+    measureText(font, formatReading(number, decimalPlaces));
+
+  return {
+    text: formatReading(value, decimalPlaces) + suffix,
+    numberEms: measureNumber(value),
+    maxNumberEms: Math.max(...numbers.map(measureNumber)),
+    maxDigitEms: measureNumber(Math.max(...numbers.map(Math.abs))),
+    suffixEms: measureText(font, suffix)
+  };
+}
 
 /**
  * Right-aligns the value in a field that fits the reading's min and max. A value
  * that moves between them keeps its size and the position of every digit.
  */
 export function layOutValue(
-  { geometry, style, decimalPlaces, valueSuffix, unitWidth }: GaugeDrawing,
-  { value, min, max }: Reading,
+  drawing: GaugeDrawing,
+  reading: Reading,
   font: GlyphFont
 ): TextPlacement & { text: string } {
   'worklet';
 
-  const measure = (number: number): number =>
-    measureText(font, formatReading(number, decimalPlaces));
+  const { style, unitWidth, geometry } = drawing;
   const { left, right, baseline, fontSize: maxFontSize } = geometry.value;
-  const isUnread = Number.isNaN(value);
-  const suffix = isUnread ? '' : valueSuffix;
-  const suffixEms = measureText(font, suffix);
-  const fieldEms = isUnread
-    ? measure(value)
-    : Math.max(measure(min), measure(max));
+  const { text, numberEms, maxNumberEms, maxDigitEms, suffixEms } =
+    measureField(drawing, reading, font);
+  // An arc centres the digits alone, with equal room for the sign and the suffix.
+  const overhangEms = Math.max(maxNumberEms - maxDigitEms, suffixEms);
+  const fieldEms =
+    style === 'ROUND'
+      ? maxDigitEms + 2 * overhangEms
+      : maxNumberEms + suffixEms;
   const fontSize = Math.min(
+    text === UNREAD_TEXT ? MAX_UNREAD_FONT_SIZE : Infinity,
     maxFontSize,
-    (right - left - unitWidth) / (fieldEms + suffixEms)
+    (right - left - unitWidth) / fieldEms
   );
-  // An arc centres the digits alone; the sign and the suffix hang outside them.
-  const digitEms = isUnread ? fieldEms : measure(Math.max(-min, max));
-  const digitsRight = Math.min(
-    style === 'ROUND' ? (left + right + digitEms * fontSize) / 2 : Infinity,
-    right - unitWidth - suffixEms * fontSize
-  );
-  const fieldRight = Math.max(digitsRight, left + fieldEms * fontSize);
-  const shrunkHeight = (maxFontSize - fontSize) * NUMERAL_HEIGHT_RATIO;
+  const digitsRight =
+    style === 'ROUND'
+      ? (left + right + maxDigitEms * fontSize) / 2
+      : right - unitWidth - suffixEms * fontSize;
+  const lostHeight = (maxFontSize - fontSize) * NUMERAL_HEIGHT_RATIO;
 
   return {
-    text: formatReading(value, decimalPlaces) + suffix,
-    x: fieldRight - measure(value) * fontSize,
-    // A trailing unit keeps its baseline, so only a number without one recentres.
-    baseline: unitWidth > 0 ? baseline : baseline - shrunkHeight / 2,
+    text,
+    x: digitsRight - numberEms * fontSize,
+    // A number that shares its baseline with a unit label cannot recentre.
+    baseline: unitWidth > 0 ? baseline : baseline - lostHeight / 2,
     fontSize
   };
 }
