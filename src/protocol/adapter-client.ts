@@ -4,6 +4,7 @@ import {
   waitForEvent
 } from '../lib/cancellation';
 import type { Clock } from '../lib/clock';
+import { ignoreRejection } from '../lib/errors';
 import { createEmitter, type Unsubscribe } from '../lib/subscription';
 import type { AdapterTransport } from './adapter-transport';
 import { CONTROLLERS } from './controller';
@@ -30,7 +31,7 @@ export const REPLY_TIMEOUT_MS = 500;
 export const MAX_TIMEOUT_COUNT = 3;
 
 /** P2* of ISO 14229: the limit after a "response pending". */
-const PENDING_TIMEOUT_MS = 5000;
+export const PENDING_TIMEOUT_MS = 5000;
 const MAX_PENDING_COUNT = 5;
 const DRAIN_DELAY_MS = 100;
 const MAX_DRAIN_COUNT = 10;
@@ -99,7 +100,7 @@ export function createAdapterClient({
 
     for (const packet of encodeCommand(command, transport.getMtu())) {
       // A failed write is a lost packet: the reply timeout covers it.
-      transport.write(packet).catch(() => undefined);
+      transport.write(packet).catch(ignoreRejection);
     }
   }
 

@@ -4,6 +4,7 @@ import {
   throwIfAborted,
   waitForDelay
 } from '../../lib/cancellation';
+import { ignoreRejection } from '../../lib/errors';
 import { createTaskQueue } from '../../lib/task-queue';
 import {
   runAdapterSession,
@@ -52,7 +53,7 @@ export function createAdapterLink(options: ConnectionOptions): AdapterLink {
 
   function disconnectTransport(): Promise<void> {
     // This fails when the connection is already gone, which is the goal.
-    return transport.disconnect().catch(() => undefined);
+    return transport.disconnect().catch(ignoreRejection);
   }
 
   function saveLastAdapter(
@@ -63,7 +64,7 @@ export function createAdapterLink(options: ConnectionOptions): AdapterLink {
     const lastAdapter = { deviceId, name, firmwareVersion, lastConnectedAt };
 
     // A full disk must not cost the connection.
-    preferences.update({ lastAdapter }).catch(() => undefined);
+    preferences.update({ lastAdapter }).catch(ignoreRejection);
   }
 
   async function runSession(

@@ -2,58 +2,29 @@ import {
   MAX_TIMEOUT_COUNT,
   type AdapterClient
 } from '../../protocol/adapter-client';
-import type { Controller } from '../../protocol/controller';
+import { CONTROLLERS, type Controller } from '../../protocol/controller';
+import { isTransmissionMisrouted } from '../../protocol/firmware-probe';
 import {
   PART_NUMBER_IDENTIFIER,
   readIdentifier
 } from '../../protocol/identifier-reads';
+import { uploadRamList } from '../../protocol/ram-list-upload';
+import type { RamListEntry } from '../../protocol/uds';
+import type { Pid } from '../pids/pid.types';
+import type {
+  CarFindings,
+  ControllerFindings,
+  ProbeResult
+} from './car-findings';
 import {
-  uploadRamList,
-  type RamListUploadResult
-} from '../../protocol/ram-list-upload';
-import type { RamListEntry, UdsFailure } from '../../protocol/uds';
-
-/** What public logging clients use. The controllers' limits are unknown. */
-const DEFAULT_GROUP_SIZES: Record<Controller, number> = {
-  engine: 8,
-  transmission: 6
-};
-
-export type ProbeResult = { kind: 'length'; byteLength: number } | UdsFailure;
-
-export interface ControllerFindings {
-  resultsByIdentifier: Map<string, ProbeResult>;
-  isSilent: boolean;
-  /** The most identifiers that one request may hold. */
-  maxGroupSize: number;
-}
-
-/** What the car has answered since it was last silent. Probing adds to it. */
-export interface CarFindings {
-  controllers: Record<Controller, ControllerFindings>;
-  ramList: { entriesKey: string; result: RamListUploadResult } | null;
-}
-
-function createControllerFindings(controller: Controller): ControllerFindings {
-  return {
-    resultsByIdentifier: new Map(),
-    isSilent: false,
-    maxGroupSize: DEFAULT_GROUP_SIZES[controller]
-  };
-}
-
-export function createCarFindings(): CarFindings {
-  return {
-    controllers: {
-      engine: createControllerFindings('engine'),
-      transmission: createControllerFindings('transmission')
-    },
-    ramList: null
-  };
-}
+  indexIdentifiers,
+  MARKER_IDENTIFIERS,
+  selectRamListPids,
+  toRamListEntry
+} from './poll-targets';
 
 /** A refusal counts as an answer. */
-export async function isControllerAnswering(
+async function isControllerAnswering(
   client: AdapterClient,
   controller: Controller,
   attemptCount: number
@@ -97,7 +68,7 @@ async function probeIdentifier(
 }
 
 /** Reads each of `identifiers` that has no result in `findings` yet. */
-export async function probeIdentifiers(
+async function probeIdentifiers(
   client: AdapterClient,
   controller: Controller,
   identifiers: readonly string[],
@@ -119,7 +90,7 @@ export async function probeIdentifiers(
 }
 
 /** Uploads `entries` unless `findings` already has their result. */
-export async function probeRamList(
+async function probeRamList(
   client: AdapterClient,
   entries: readonly RamListEntry[],
   findings: CarFindings
@@ -138,12 +109,63 @@ export async function probeRamList(
   }
 }
 
-/** Makes the next probe repeat every read of one controller that failed. */
-export function clearFailedResults(findings: ControllerFindings): void {
-  findings.isSilent = false;
-  findings.resultsByIdentifier.forEach((result, identifierHex) => {
-    if (result.kind !== 'length') {
-      findings.resultsByIdentifier.delete(identifierHex);
+/** Probes whatever `findings` does not know yet about `pids`. */
+export async function probePids(
+  client: AdapterClient,
+  pids: readonly Pid[],
+  findings: CarFindings
+): Promise<void> {
+  const identifiers = {
+    engine: [...indexIdentifiers(pids, 'engine').keys()],
+    transmission: [...indexIdentifiers(pids, 'transmission').keys()]
+  };
+  const needsMarkers = identifiers.transmission.some(identifierHex =>
+    identifiers.engine.includes(identifierHex)
+  );
+
+  async function probeController(controller: Controller): Promise<void> {
+    const markers = needsMarkers ? [MARKER_IDENTIFIERS[controller]] : [];
+
+    await probeIdentifiers(
+      client,
+      controller,
+      [...identifiers[controller], ...markers],
+      findings.controllers[controller]
+    );
+
+    if (controller === 'engine') {
+      const entries = selectRamListPids(pids).map(toRamListEntry);
+      await probeRamList(client, entries, findings);
     }
-  });
+  }
+
+  await Promise.all(CONTROLLERS.map(probeController));
+
+  if (
+    identifiers.transmission.length > 0 &&
+    !findings.controllers.transmission.isSilent
+  ) {
+    findings.isTransmissionMisrouted ??= await isTransmissionMisrouted(client);
+  }
+}
+
+/** Asks the engine and, if `pids` has any for it, the transmission. */
+export async function isCarAnswering(
+  client: AdapterClient,
+  pids: readonly Pid[]
+): Promise<boolean> {
+  const controllers = CONTROLLERS.filter(
+    controller =>
+      controller === 'engine' || pids.some(pid => pid.controller === controller)
+  );
+
+  for (let attempt = 0; attempt < MAX_TIMEOUT_COUNT; attempt += 1) {
+    for (const controller of controllers) {
+      if (await isControllerAnswering(client, controller, 1)) {
+        return true;
+      }
+    }
+  }
+
+  return false;
 }

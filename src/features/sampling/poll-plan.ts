@@ -1,23 +1,28 @@
-import { CONTROLLERS, type Controller } from '../../protocol/controller';
-import { getIdentifierKey } from '../../protocol/uds';
+import type { Controller } from '../../protocol/controller';
 import type { Pid } from '../pids/pid.types';
-import type { CarFindings } from './car-probe';
+import type { CarFindings } from './car-findings';
+import { findPlanFaults, hasUnmonitoredFailure } from './plan-faults';
 import { createReadGroups } from './poll-groups';
-import type { PollField, PollGroup, PollPlan } from './poll-plan.types';
+import type { PollGroup, PollPlan } from './poll-plan.types';
 import {
   createCycles,
   getPollTiming,
+  getStMinGroupSizeLimit,
   MAX_POLL_LIST_LENGTH
 } from './poll-schedule';
+import type { PollSettings } from './poll-settings';
 import {
   createPollTargets,
-  getProbeFault,
-  isLongIdentifier,
   MARKER_IDENTIFIERS,
   selectRamListPids,
   type PollTarget
 } from './poll-targets';
-import type { PidFault } from './sampling.types';
+import {
+  findConflicts,
+  findMarker,
+  findSharedKeys,
+  type TargetsByController
+} from './reply-attribution';
 
 const HEARTBEAT_TARGET: PollTarget = {
   identifierHex: MARKER_IDENTIFIERS.engine,
@@ -26,12 +31,6 @@ const HEARTBEAT_TARGET: PollTarget = {
   role: 'heartbeat',
   isPriority: false
 };
-
-type TargetsByController = Record<Controller, PollTarget[]>;
-
-function getTargetKey(target: PollTarget): number {
-  return getIdentifierKey(target.identifierHex);
-}
 
 function createRamListGroups(
   pids: readonly Pid[],
@@ -59,135 +58,10 @@ function createRamListGroups(
   ];
 }
 
-/** Returns null when the marker is unanswered or is polled for itself. */
-function findMarker(
-  controller: Controller,
-  allTargets: readonly PollTarget[],
-  findings: CarFindings
-): PollField | null {
-  const identifierHex = MARKER_IDENTIFIERS[controller];
-  const result =
-    findings.controllers[controller].resultsByIdentifier.get(identifierHex);
-  const isInUse = allTargets.some(target =>
-    target.identifierHex.startsWith(identifierHex)
-  );
-
-  return result?.kind === 'length' && !isInUse
-    ? { identifierHex, byteLength: result.byteLength, pidIndexes: [] }
-    : null;
-}
-
-function findSharedKeys(targets: TargetsByController): Set<number> {
-  const engineKeys = new Set(targets.engine.map(getTargetKey));
-
-  return new Set(
-    targets.transmission.map(getTargetKey).filter(key => engineKeys.has(key))
-  );
-}
-
-/** Returns the targets whose replies could be taken for another target's. */
-function findConflicts(
-  targets: TargetsByController,
-  findings: CarFindings
-): Set<PollTarget> {
-  const allTargets = [...targets.engine, ...targets.transmission];
-  const sharedKeys = findSharedKeys(targets);
-  const isShared = (target: PollTarget): boolean =>
-    sharedKeys.has(getTargetKey(target));
-  const isMarkerMissing = CONTROLLERS.some(
-    controller =>
-      !findMarker(controller, allTargets, findings) &&
-      targets[controller].some(
-        target => target.role === 'verified' && isShared(target)
-      )
-  );
-  // A long identifier is alone in its request, so no marker can lead it.
-  const longConflicts = allTargets.filter(
-    target =>
-      isLongIdentifier(target.identifierHex) &&
-      allTargets.some(
-        other =>
-          other !== target && getTargetKey(other) === getTargetKey(target)
-      )
-  );
-
-  return new Set([
-    ...longConflicts,
-    ...(isMarkerMissing ? targets.transmission.filter(isShared) : [])
-  ]);
-}
-
-function getFindingFault(pid: Pid, findings: CarFindings): PidFault | null {
-  if (pid.mode === '3E') {
-    const result = findings.ramList?.result ?? { kind: 'noReply' };
-
-    return result.kind === 'uploaded' ? null : result;
-  }
-
-  const { resultsByIdentifier } = findings.controllers[pid.controller];
-
-  return getProbeFault(
-    pid,
-    resultsByIdentifier.get(pid.identifierHex) ?? { kind: 'noReply' }
-  );
-}
-
-function getPidIndexes(fields: readonly PollField[]): Set<number> {
-  return new Set(fields.flatMap(field => field.pidIndexes));
-}
-
-function findFaults(
-  pids: readonly Pid[],
-  findings: CarFindings,
-  groups: readonly PollGroup[],
-  conflicts: ReadonlySet<PollTarget>
-): Map<number, PidFault> {
-  const polledIndexes = getPidIndexes(groups.flatMap(group => group.fields));
-  const conflictIndexes = getPidIndexes([...conflicts]);
-  const faultsByPidIndex = new Map<number, PidFault>();
-
-  pids.forEach((pid, pidIndex) => {
-    if (pid.mode === 'calculated') {
-      return;
-    }
-
-    const fault = getFindingFault(pid, findings);
-
-    if (fault) {
-      faultsByPidIndex.set(pidIndex, fault);
-    } else if (!polledIndexes.has(pidIndex)) {
-      faultsByPidIndex.set(pidIndex, {
-        kind: conflictIndexes.has(pidIndex)
-          ? 'identifierConflict'
-          : 'pollListFull'
-      });
-    }
-  });
-
-  return faultsByPidIndex;
-}
-
-/** Only a request of its own is certain to show that a failed PID recovered. */
-function hasUnmonitoredFailure(
-  faultsByPidIndex: ReadonlyMap<number, PidFault>,
-  groups: readonly PollGroup[]
-): boolean {
-  const monitoredIndexes = getPidIndexes(
-    groups.flatMap(({ fields }) => (fields.length === 1 ? fields : []))
-  );
-
-  return [...faultsByPidIndex].some(
-    ([pidIndex, { kind }]) =>
-      (kind === 'negativeResponse' || kind === 'noReply') &&
-      !monitoredIndexes.has(pidIndex)
-  );
-}
-
 /** Decides what the adapter polls for `pids`, given what the probe found. */
 export function createPollPlan(
-  pids: readonly Pid[],
-  findings: CarFindings,
-  intervalMs: number
+  { pids, intervalMs, stMinByte }: PollSettings,
+  findings: CarFindings
 ): PollPlan {
   const { engine, transmission } = findings.controllers;
   const ramListGroups = createRamListGroups(pids, findings);
@@ -213,7 +87,10 @@ export function createPollPlan(
       ...ramListGroups.filter(group => group.controller === controller),
       ...createReadGroups(pollableTargets[controller], {
         controller,
-        maxGroupSize: findings.controllers[controller].maxGroupSize,
+        maxGroupSize: Math.min(
+          findings.controllers[controller].maxGroupSize,
+          getStMinGroupSizeLimit(stMinByte)
+        ),
         sharedKeys: findSharedKeys(pollableTargets),
         marker: findMarker(controller, allTargets, findings)
       })
@@ -227,7 +104,7 @@ export function createPollPlan(
     engine: createCycles(engineGroups),
     transmission: createCycles(transmissionGroups)
   };
-  const faultsByPidIndex = findFaults(pids, findings, groups, conflicts);
+  const faultsByPidIndex = findPlanFaults(pids, findings, groups, conflicts);
 
   return {
     ...getPollTiming(cycles, intervalMs),

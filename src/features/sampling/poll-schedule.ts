@@ -1,4 +1,5 @@
 import type { Controller } from '../../protocol/controller';
+import { decodeStMinMicroseconds } from '../../protocol/stmin';
 import { splitIntoChunks } from './poll-groups';
 import type { PollCycle, PollGroup, PollTiming } from './poll-plan.types';
 
@@ -11,6 +12,18 @@ export const ADAPTER_TICK_MS = 4;
 const IDLE_DELAY_MS = 100;
 /** Controllers answer within this, so such a delay never slows the rows. */
 const SLOWEST_REPLY_MS = 48;
+
+/** Above this, a request of three CAN frames outlasts the adapter's timeout. */
+const MAX_MULTI_FRAME_STMIN_MICROSECONDS = 25_000;
+const SINGLE_FRAME_IDENTIFIER_COUNT = 3;
+
+export function getStMinGroupSizeLimit(stMinByte: number): number {
+  const microseconds = decodeStMinMicroseconds(stMinByte) ?? 0;
+
+  return microseconds > MAX_MULTI_FRAME_STMIN_MICROSECONDS
+    ? SINGLE_FRAME_IDENTIFIER_COUNT
+    : Infinity;
+}
 
 function isVerified(group: PollGroup): boolean {
   return group.role === 'verified';

@@ -3,14 +3,16 @@ import type { Clock } from '../../lib/clock';
 import type { Unsubscribe } from '../../lib/subscription';
 import {
   MAX_TIMEOUT_COUNT,
+  PENDING_TIMEOUT_MS,
   REPLY_TIMEOUT_MS,
   type AdapterClient,
   type PolledReply
 } from '../../protocol/adapter-client';
 import { createPidCalculator } from '../pids/calculate-pids';
 import type { PollPlan } from './poll-plan.types';
+import { getPidIndexes } from './poll-targets';
 import { createReplyDecoder } from './reply-decoder';
-import type { ReprobeNeed } from './reprobe-policy';
+import type { ReprobePolicy } from './reprobe-policy';
 import { createRowAssembler, type RowAssembler } from './row-assembler';
 import type { SamplePublisher } from './sample-publisher';
 import type { PidFault } from './sampling.types';
@@ -21,7 +23,7 @@ import {
 } from './stream-health';
 
 export type StreamEnd =
-  | { cause: 'silence' | 'settingsChanged' }
+  | { cause: 'silence' | 'planOutdated' }
   | { cause: 'reprobe'; health: StreamHealth };
 
 interface PollStreamOptions {
@@ -30,15 +32,13 @@ interface PollStreamOptions {
   plan: PollPlan;
   publisher: SamplePublisher;
   toTimestampMs: (uptimeMs: number) => number | null;
-  shouldReprobe: (need: ReprobeNeed, hasValues: boolean) => boolean;
+  shouldReprobe: ReprobePolicy;
   onSettingsChange: (listener: () => void) => Unsubscribe;
 }
 
 /** Every PID that is read is unread while nothing answers. */
 function getTimeoutFaults(plan: PollPlan): Map<number, PidFault> {
-  const pidIndexes = plan.groups.flatMap(group =>
-    group.fields.flatMap(field => field.pidIndexes)
-  );
+  const pidIndexes = getPidIndexes(plan.groups.flatMap(group => group.fields));
 
   return new Map([
     ...pidIndexes.map(index => [index, { kind: 'noReply' }] as const),
@@ -58,6 +58,7 @@ export function runPollStream(options: PollStreamOptions): Promise<StreamEnd> {
   let stream: { assembler: RowAssembler; monitor: HealthMonitor } | null = null;
   let replyTimeMs = 0;
   let hasNewReply = false;
+  let isResponsePending = false;
   let timeoutCount = 0;
 
   function publishRow(timestampMs: number, values: Float64Array): void {
@@ -87,6 +88,7 @@ export function runPollStream(options: PollStreamOptions): Promise<StreamEnd> {
     }
 
     hasNewReply = true;
+    isResponsePending = reply.kind === 'pending';
     replyTimeMs = timestampMs;
     stream.monitor.addReply(reply);
     stream.assembler.addReply(reply, polledReply.payload, timestampMs);
@@ -98,7 +100,11 @@ export function runPollStream(options: PollStreamOptions): Promise<StreamEnd> {
       publisher.clearRate();
       publisher.publishFaults(plan.pids, getTimeoutFaults(plan));
 
-      return timeoutCount >= MAX_TIMEOUT_COUNT ? { cause: 'silence' } : null;
+      const isSilent = isResponsePending
+        ? timeoutCount * timeoutMs >= PENDING_TIMEOUT_MS
+        : timeoutCount >= MAX_TIMEOUT_COUNT;
+
+      return isSilent ? { cause: 'silence' } : null;
     }
 
     hasNewReply = false;
@@ -112,10 +118,11 @@ export function runPollStream(options: PollStreamOptions): Promise<StreamEnd> {
   }
 
   return waitForEvent<StreamEnd>(client.signal, endStream => {
+    publisher.restartRateWindow();
     client.sendCommand({ kind: 'startPolling' });
     const stopReplies = client.onPolledReply(handleReply);
     const stopSettings = options.onSettingsChange(() =>
-      endStream({ cause: 'settingsChanged' })
+      endStream({ cause: 'planOutdated' })
     );
     let cancelCheck = clock.scheduleTimeout(runCheck, timeoutMs);
 

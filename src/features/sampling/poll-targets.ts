@@ -10,9 +10,8 @@ import {
 } from '../../protocol/outgoing-frames';
 import type { RamListEntry } from '../../protocol/uds';
 import type { Pid } from '../pids/pid.types';
-import type { ControllerFindings, ProbeResult } from './car-probe';
+import type { ControllerFindings, ProbeResult } from './car-findings';
 import type { PollField, PollGroupRole } from './poll-plan.types';
-import type { PidFault } from './sampling.types';
 
 /** Leads a request that has no identifier unique to its controller. */
 export const MARKER_IDENTIFIERS: Record<Controller, string> = {
@@ -24,6 +23,10 @@ export const MARKER_IDENTIFIERS: Record<Controller, string> = {
 export interface PollTarget extends PollField {
   role: PollGroupRole;
   isPriority: boolean;
+}
+
+export function getPidIndexes(fields: readonly PollField[]): number[] {
+  return fields.flatMap(field => field.pidIndexes);
 }
 
 export function isLongIdentifier(identifierHex: string): boolean {
@@ -65,16 +68,6 @@ export function indexIdentifiers(
   });
 
   return pidIndexesByIdentifier;
-}
-
-export function getProbeFault(pid: Pid, result: ProbeResult): PidFault | null {
-  if (result.kind !== 'length') {
-    return result;
-  }
-
-  return result.byteLength === pid.byteLength
-    ? null
-    : { kind: 'wrongLength', actualByteLength: result.byteLength };
 }
 
 /** Returns null for an identifier that must stay out of the poll list. */

@@ -1,5 +1,4 @@
 import type { PolledReply } from '../../protocol/adapter-client';
-import type { Controller } from '../../protocol/controller';
 import {
   getIdentifierKey,
   parseNegativeCode,
@@ -80,7 +79,7 @@ function hasReliableLengths({ role, fields }: PollGroup): boolean {
 }
 
 function hasOneController(routes: readonly Route[]): boolean {
-  const controller: Controller = routes[0].group.controller;
+  const { controller } = routes[0].group;
 
   return routes.every(route => route.group.controller === controller);
 }

@@ -1,3 +1,5 @@
+import type { Clock } from '../../lib/clock';
+
 const MIN_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 60_000;
 /** A stream that is healthy for this long resets the backoff. */
@@ -16,24 +18,20 @@ const MAX_PERIODIC_MS = 600_000;
  */
 export type ReprobeNeed = 'none' | 'periodic' | 'optional' | 'required';
 
-interface ReprobeConditions {
-  need: ReprobeNeed;
-  /** True while the stream gives values that a restart would interrupt. */
-  hasValues: boolean;
-  isRecording: boolean;
-  nowMs: number;
-}
-
 /**
- * A probe stops polling for some tenths of a second. The returned function,
- * called regularly, says when that is worth it.
+ * Called regularly, it returns true when polling should stop for a probe.
+ * `hasValues` is true while the stream gives values that this would interrupt.
  */
+export type ReprobePolicy = (need: ReprobeNeed, hasValues: boolean) => boolean;
+
+/** A probe stops polling for some tenths of a second, so it is rationed. */
 export function createReprobePolicy(
-  startTimeMs: number
-): (conditions: ReprobeConditions) => boolean {
+  clock: Clock,
+  isRecording: () => boolean
+): ReprobePolicy {
   let backoffMs = 0;
   let periodicMs = MIN_PERIODIC_MS;
-  let probeTimeMs = startTimeMs;
+  let probeTimeMs = clock.getMonotonicMs();
   let recordingTimeMs = -Infinity;
   let faultStartMs: number | null = null;
 
@@ -48,8 +46,9 @@ export function createReprobePolicy(
     return true;
   }
 
-  return ({ need, hasValues, isRecording, nowMs }) => {
-    recordingTimeMs = isRecording ? nowMs : recordingTimeMs;
+  return (need, hasValues) => {
+    const nowMs = clock.getMonotonicMs();
+    recordingTimeMs = isRecording() ? nowMs : recordingTimeMs;
     const isDeferred =
       hasValues && nowMs - recordingTimeMs < AFTER_RECORDING_MS;
 

@@ -37,6 +37,8 @@ export function createRowAssembler(
     transmission: createCursor('transmission')
   };
   const hasPolledPids = plan.groups.some(group => group.role !== 'heartbeat');
+  // The delay does not space rows that the pacing controller does not produce.
+  const unpacedRowGapMs = plan.intervalMs - ADAPTER_TICK_MS;
   let rowTimeMs = -Infinity;
   let pendingTimeMs = -Infinity;
 
@@ -103,12 +105,12 @@ export function createRowAssembler(
     const isPacing = controller === plan.pacingController;
 
     // The other controller takes over while the pacing one gives no values.
-    if (
-      hasValues(controller)
-        ? isPacing || !hasValues(otherController)
-        : isPacing && !hasValues(otherController)
-    ) {
-      emitRow(timestampMs, plan.minRowGapMs);
+    const producesRow = isPacing
+      ? hasValues(controller) || !hasValues(otherController)
+      : hasValues(controller) && !hasValues(otherController);
+
+    if (producesRow) {
+      emitRow(timestampMs, isPacing ? plan.minRowGapMs : unpacedRowGapMs);
     }
   }
 
@@ -138,7 +140,7 @@ export function createRowAssembler(
     expireReadings(timestampMs, null);
 
     if (hasPolledPids && !hasValues('engine') && !hasValues('transmission')) {
-      emitRow(timestampMs, plan.intervalMs - ADAPTER_TICK_MS);
+      emitRow(timestampMs, unpacedRowGapMs);
     }
   }
 

@@ -1,132 +1,99 @@
-import type { StoreApi } from 'zustand/vanilla';
 import type { Calibration } from '../../lib/calibration';
 import type { Clock } from '../../lib/clock';
-import type { Unsubscribe } from '../../lib/subscription';
-import {
-  MAX_TIMEOUT_COUNT,
-  type AdapterClient
-} from '../../protocol/adapter-client';
-import { CONTROLLERS } from '../../protocol/controller';
-import { isTransmissionMisrouted } from '../../protocol/firmware-probe';
+import type { AdapterClient } from '../../protocol/adapter-client';
 import { readCalibration } from '../../protocol/identifier-reads';
-import type { Pid } from '../pids/pid.types';
+import type { PidList } from '../pids/pid-list';
 import type { PreferencesStore } from '../preferences/preferences.store';
 import { createAdapterTimeline } from './adapter-timeline';
-import { createCarFindings, isControllerAnswering } from './car-probe';
+import {
+  createCarFindings,
+  invalidateFindings,
+  type CarFindings
+} from './car-findings';
+import { isCarAnswering, probePids } from './car-probe';
+import { uploadPollPlan } from './poll-list-upload';
 import { createPollPlan } from './poll-plan';
-import { invalidateFindings, probePids, uploadPollPlan } from './poll-setup';
-import { runPollStream } from './poll-stream';
-import { createReprobePolicy } from './reprobe-policy';
+import { createPollSettingsSource } from './poll-settings';
+import { runPollStream, type StreamEnd } from './poll-stream';
+import { createReprobePolicy, type ReprobePolicy } from './reprobe-policy';
 import { createSamplePublisher } from './sample-publisher';
 import type { SampleSource } from './sampling.types';
 
-export type SamplingEnd = 'carSilent' | 'transmissionMisrouted';
+type SamplingEnd = 'carSilent' | 'transmissionMisrouted';
+type CarAnswerListener = (calibration: Calibration | null) => void;
 
 export interface Sampler extends SampleSource {
   /**
    * Polls the enabled PIDs until no controller answers. `onCarAnswer` is called
-   * before the first sample, and again when the calibration is read late.
+   * before the first sample, and again if the calibration is read later.
    * Rejects with `AbortError` when the client's signal aborts.
    */
   sampleCar(
     client: AdapterClient,
-    onCarAnswer: (calibration: Calibration | null) => void
+    onCarAnswer: CarAnswerListener
   ): Promise<SamplingEnd>;
-  /** While true, a probe that would leave a gap in the rows is put off. */
+  /** While true, a probe that would leave a gap in the rows is deferred. */
   setIsRecording(isRecording: boolean): void;
 }
 
 interface SamplerOptions {
   clock: Clock;
-  preferences: Pick<PreferencesStore, 'store'>;
-  pidList: { store: StoreApi<{ pids: readonly Pid[] }> };
+  preferences: PreferencesStore;
+  pidList: PidList;
 }
 
-/** What polling restarts for. Its identity changes only with its content. */
-interface PollSettings {
-  pids: readonly Pid[];
-  intervalMs: number;
-  stMinByte: number;
-}
-
-function createSettingsReader({
+export function createSampler({
+  clock,
   preferences,
   pidList
-}: SamplerOptions): () => PollSettings {
-  let settings: PollSettings = { pids: [], intervalMs: 0, stMinByte: 0 };
-
-  return () => {
-    const { intervalMs, stMinByte } = preferences.store.getState();
-    const enabledPids = pidList.store
-      .getState()
-      .pids.filter(pid => pid.enabled);
-    const hasSamePids =
-      enabledPids.length === settings.pids.length &&
-      enabledPids.every((pid, index) => pid === settings.pids[index]);
-
-    if (
-      !hasSamePids ||
-      intervalMs !== settings.intervalMs ||
-      stMinByte !== settings.stMinByte
-    ) {
-      const pids = hasSamePids ? settings.pids : enabledPids;
-      settings = { pids, intervalMs, stMinByte };
-    }
-
-    return settings;
-  };
-}
-
-async function isCarAnswering(
-  client: AdapterClient,
-  pids: readonly Pid[]
-): Promise<boolean> {
-  const controllers = CONTROLLERS.filter(
-    controller =>
-      controller === 'engine' || pids.some(pid => pid.controller === controller)
+}: SamplerOptions): Sampler {
+  const settingsSource = createPollSettingsSource(
+    preferences.store,
+    pidList.store
   );
-
-  for (let attempt = 0; attempt < MAX_TIMEOUT_COUNT; attempt += 1) {
-    for (const controller of controllers) {
-      if (await isControllerAnswering(client, controller, 1)) {
-        return true;
-      }
-    }
-  }
-
-  return false;
-}
-
-export function createSampler(options: SamplerOptions): Sampler {
-  const { clock, preferences, pidList } = options;
-  const getSettings = createSettingsReader(options);
   const publisher = createSamplePublisher();
   const toTimestampMs = createAdapterTimeline(clock);
   let isRecording = false;
 
-  function onSettingsChange(listener: () => void): Unsubscribe {
-    const settings = getSettings();
-    const handleChange = (): void => {
-      if (getSettings() !== settings) {
-        listener();
-      }
-    };
-    const unsubscribes = [
-      preferences.store.subscribe(handleChange),
-      pidList.store.subscribe(handleChange)
-    ];
+  /** Probes what `findings` lacks, fills the adapter's lists and polls them. */
+  async function probeAndPoll(
+    client: AdapterClient,
+    findings: CarFindings,
+    shouldReprobe: ReprobePolicy
+  ): Promise<StreamEnd | { cause: 'transmissionMisrouted' }> {
+    const settings = settingsSource.getSettings();
+    await probePids(client, settings.pids, findings);
 
-    return () => unsubscribes.forEach(unsubscribe => unsubscribe());
+    if (findings.isTransmissionMisrouted) {
+      return { cause: 'transmissionMisrouted' };
+    }
+
+    const plan = createPollPlan(settings, findings);
+    publisher.publishFaults(plan.pids, plan.faultsByPidIndex);
+    const isUploaded = await uploadPollPlan(client, plan, findings);
+
+    if (!isUploaded || settingsSource.getSettings() !== settings) {
+      return { cause: 'planOutdated' };
+    }
+
+    return runPollStream({
+      client,
+      clock,
+      plan,
+      publisher,
+      toTimestampMs,
+      shouldReprobe,
+      onSettingsChange: settingsSource.onChange
+    });
   }
 
   async function pollUntilSilent(
     client: AdapterClient,
-    onCarAnswer: (calibration: Calibration | null) => void
+    onCarAnswer: CarAnswerListener
   ): Promise<SamplingEnd> {
     const findings = createCarFindings();
-    const applyPolicy = createReprobePolicy(clock.getMonotonicMs());
+    const shouldReprobe = createReprobePolicy(clock, () => isRecording);
     let calibration: Calibration | null = null;
-    let isRoutingChecked = false;
 
     for (;;) {
       if (!calibration) {
@@ -134,54 +101,17 @@ export function createSampler(options: SamplerOptions): Sampler {
         onCarAnswer(calibration);
       }
 
-      const settings = getSettings();
-      await probePids(client, settings.pids, findings);
-      const plan = createPollPlan(settings.pids, findings, settings.intervalMs);
-      publisher.publishFaults(plan.pids, plan.faultsByPidIndex);
-
-      if (
-        !isRoutingChecked &&
-        plan.cycles.transmission.flat().some(({ role }) => role !== 'silent')
-      ) {
-        isRoutingChecked = true;
-
-        if (await isTransmissionMisrouted(client)) {
-          return 'transmissionMisrouted';
-        }
-      }
-
-      const isUploaded = await uploadPollPlan(client, plan, findings);
-
-      if (isUploaded && getSettings() === settings) {
-        publisher.restartRateWindow();
-        const end = await runPollStream({
-          client,
-          clock,
-          plan,
-          publisher,
-          toTimestampMs,
-          onSettingsChange,
-          shouldReprobe: (need, hasValues) =>
-            applyPolicy({
-              need,
-              hasValues,
-              isRecording,
-              nowMs: clock.getMonotonicMs()
-            })
-        });
-
-        if (end.cause === 'silence') {
-          client.sendCommand({ kind: 'stopPolling' });
-
-          return 'carSilent';
-        }
-
-        if (end.cause === 'reprobe') {
-          invalidateFindings(findings, end.health);
-        }
-      }
-
+      const end = await probeAndPoll(client, findings, shouldReprobe);
       await client.stopPolling();
+
+      switch (end.cause) {
+        case 'silence':
+          return 'carSilent';
+        case 'transmissionMisrouted':
+          return end.cause;
+        case 'reprobe':
+          invalidateFindings(findings, end.health);
+      }
     }
   }
 
@@ -193,7 +123,7 @@ export function createSampler(options: SamplerOptions): Sampler {
     },
     async sampleCar(client, onCarAnswer) {
       try {
-        return (await isCarAnswering(client, getSettings().pids))
+        return (await isCarAnswering(client, settingsSource.getSettings().pids))
           ? await pollUntilSilent(client, onCarAnswer)
           : 'carSilent';
       } finally {

@@ -1,6 +1,7 @@
 import type { Controller } from '../../protocol/controller';
 import type { GroupReading } from './group-reading';
 import type { PollField, PollGroup, PollPlan } from './poll-plan.types';
+import { getPidIndexes } from './poll-targets';
 import type { DecodedReply } from './reply-decoder';
 import type { ReprobeNeed } from './reprobe-policy';
 import type { RowAssembler } from './row-assembler';
@@ -28,10 +29,6 @@ export interface HealthMonitor {
 
 function isRetryGroup({ role }: PollGroup): boolean {
   return role === 'refused' || role === 'silent';
-}
-
-function getPidIndexes(fields: readonly PollField[]): number[] {
-  return fields.flatMap(field => field.pidIndexes);
 }
 
 function findFailingGroups(
