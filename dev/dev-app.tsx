@@ -4,7 +4,6 @@ import type { ComponentType } from 'react';
 import { App } from '../src/app/app';
 import { createRuntimeLoader, type Runtime } from '../src/app/create-runtime';
 import { systemClock } from '../src/lib/clock';
-import { openExpoSqlConnection } from '../src/platform/phone/sqlite-connection';
 import type { KeyValueStorage, Services } from '../src/platform/services';
 import { seedDemoData } from './demo/seed-demo-data';
 import { DevPanel } from './panel/dev-panel';
@@ -14,10 +13,7 @@ import {
   type Simulator
 } from './simulator/simulator';
 
-export type DeviceServices = Pick<
-  Services,
-  'files' | 'display' | 'background' | 'openSystemSettings'
->;
+export type DeviceServices = Omit<Services, 'clock' | 'transport' | 'storage'>;
 
 type InitialData = 'demo' | 'empty';
 
@@ -33,8 +29,7 @@ interface DevAppOptions {
 /** Holds the data to install at the next launch, or "installed". */
 const INSTALL_KEY = 'dev.install';
 
-// The keys and the database differ from the real entry's, so that simulated
-// data never mixes with a real car's on the same phone.
+// The prefix keeps these settings apart from the real entry's on the same phone.
 const storage: KeyValueStorage = {
   getItem: key => AsyncStorage.getItem(`dev.${key}`),
   setItem: (key, value) => AsyncStorage.setItem(`dev.${key}`, value),
@@ -81,8 +76,7 @@ export function createDevApp({
     ...deviceServices,
     clock: systemClock,
     transport: simulator.transport,
-    storage,
-    openSqlConnection: () => openExpoSqlConnection('boostscope-dev.db')
+    storage
   });
 
   async function loadDevRuntime(): Promise<Runtime> {

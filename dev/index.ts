@@ -3,6 +3,7 @@ import { openSettings } from 'expo-linking';
 import { createBackgroundService } from '../src/platform/phone/background-service';
 import { displayService } from '../src/platform/phone/display-service';
 import { fileService } from '../src/platform/phone/file-service';
+import { openExpoSqlConnection } from '../src/platform/phone/sqlite-connection';
 import { createDevApp } from './dev-app';
 
 registerRootComponent(
@@ -11,6 +12,8 @@ registerRootComponent(
       files: fileService,
       display: displayService,
       background: createBackgroundService(),
+      // Its own file, so that simulated logs never mix with a real car's.
+      openSqlConnection: () => openExpoSqlConnection('boostscope-dev.db'),
       openSystemSettings: openSettings
     }
   })

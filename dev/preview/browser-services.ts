@@ -5,6 +5,7 @@ import type {
 } from '../../src/platform/services';
 import type { DeviceServices } from '../dev-app';
 import { createMemoryInputFile } from '../memory-input-file';
+import { openBrowserSqlConnection } from './browser-sql-connection';
 
 const FREE_BYTE_COUNT = 10 * 1024 ** 3;
 
@@ -50,5 +51,6 @@ export const browserServices: DeviceServices = {
   files,
   display: { lockOrientation: async () => {}, acquireWakeLock: () => () => {} },
   background: { start: async () => {}, stop: async () => {} },
+  openSqlConnection: () => openBrowserSqlConnection('boostscope-preview.db'),
   openSystemSettings: async () => {}
 };
