@@ -39,14 +39,16 @@ export function SegmentedControl<Value extends string>({
               onChange(option.value);
             }}
             className={mergeClassNames(
-              'min-h-11 flex-1 items-center justify-center rounded-[10px] px-1 py-1',
-              isSelected && 'bg-accent'
+              'min-h-11 shrink grow items-center justify-center rounded-[10px] border px-2 py-1',
+              isSelected
+                ? 'border-accent bg-accent-subtle'
+                : 'border-transparent'
             )}
           >
             <Text
               variant="label"
-              weight={isSelected ? 'semiBold' : 'medium'}
-              tone={isSelected ? 'onFill' : 'mutedForeground'}
+              weight="medium"
+              tone={isSelected ? 'accentText' : 'mutedForeground'}
               className="text-center"
             >
               {option.label}

@@ -59,7 +59,7 @@ function Snackbar({ message, isError = false }: SnackbarOptions): ReactElement {
 
   return (
     <Animated.View entering={RISE_ENTRANCE} style={[styles.layer, { bottom }]}>
-      <View className="min-h-12 max-w-120 shrink flex-row items-center gap-3 rounded-md border border-border bg-muted px-4 py-3">
+      <View className="min-h-12 max-w-120 flex-1 flex-row items-center gap-3 rounded-md border border-border bg-muted px-4 py-3">
         <Icon
           icon={isError ? CircleAlertIcon : CircleCheckIcon}
           tone={isError ? 'danger' : 'success'}
