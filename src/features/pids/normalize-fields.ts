@@ -40,6 +40,7 @@ export function normalizeHex(text: string): string {
 /** Phone keyboards and word processors substitute typographic operators. */
 export function normalizeExpression(text: string): string {
   return replaceDecimalCommas(joinLines(text))
+    .toLowerCase()
     .replace(/[−–]/g, '-')
     .replace(/×/g, '*')
     .replace(/÷/g, '/');

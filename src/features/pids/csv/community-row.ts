@@ -81,7 +81,6 @@ function convertEquation(equation: string, mode: PidMode): Partial<PidFields> {
   }
 
   const expression = normalizeExpression(equation)
-    .toLowerCase()
     .replace(/\[(\w+)\]/g, '$1')
     .replace(/\*\*/g, '^');
   const linearForm = mode === 'calculated' ? null : parseLinearForm(expression);

@@ -27,6 +27,7 @@ export type ExpressionNode =
 
 // JavaScript reads "^" as XOR, and jsep binds a sign tighter than any binary
 // operator. Parsing the exponent with its base makes "-x ^ 2" mean -(x ^ 2).
+jsep.removeBinaryOp('^');
 jsep.hooks.add('after-token', function parseExponent(token) {
   this.gobbleSpaces();
 
@@ -41,6 +42,13 @@ jsep.hooks.add('after-token', function parseExponent(token) {
       left: token.node,
       right: exponent
     };
+  }
+});
+
+// jsep runs the hook above after a number only when a hook has parsed it.
+jsep.hooks.add('gobble-token', function parseNumber(token) {
+  if (/[\d.]/.test(this.char)) {
+    token.node = this.gobbleNumericLiteral();
   }
 });
 
