@@ -1,3 +1,4 @@
+import { LONG_PID_LIST } from '../features/dashboard/dashboard-pids';
 import { expect, test } from '../support/preview';
 
 const LONG_PRESS = { delay: 800 };
@@ -124,10 +125,10 @@ test('faults', async ({ page, preview }) => {
 
 test('sample rate limited', async ({ page, preview }) => {
   await preview.open('empty');
-  await preview.pressButton('Use the starter list');
-  await preview.evaluate(({ runtime }) =>
-    runtime.preferences.update({ intervalMs: 20, units: 'imperial' })
-  );
+  await preview.evaluate(async ({ runtime }, pids) => {
+    await runtime.pidList.addPids(pids);
+    await runtime.preferences.update({ units: 'imperial' });
+  }, LONG_PID_LIST);
   await preview.pressButton('Connect');
   await page.getByRole('button', { name: /BLE_TO_ISOTP/ }).click();
   const notice = page.getByRole('button', { name: /^Sample rate limited/ });

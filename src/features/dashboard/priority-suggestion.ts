@@ -4,6 +4,9 @@ import { MAX_PRIORITY_COUNT } from '../pids/pid-limits';
 import { countPriority, supportsPriority } from '../pids/pid-list-rules';
 import type { Pid } from '../pids/pid.types';
 
+/** Priority PIDs are read every second request, as a list of two requests is. */
+const MAX_SHORT_LIST_LENGTH = 2 * MAX_PRIORITY_COUNT.engine;
+
 /** Returns `pid` and every PID that it is calculated from. */
 function collectInputs(pid: Pid, pids: readonly Pid[]): Pid[] {
   const collectedPids = new Set([pid]);
@@ -22,10 +25,19 @@ function collectInputs(pid: Pid, pids: readonly Pid[]): Pid[] {
 
 /**
  * Returns the engine PIDs behind engine speed, boost and knock that lack
- * priority, as many as the priority request still has room for.
+ * priority, as many as the priority request still has room for. Returns none
+ * for a list that is too short to gain from it.
  */
 export function suggestPriorityPids(pids: readonly Pid[]): Pid[] {
   const enabledPids = pids.filter(pid => pid.enabled);
+  const eligiblePids = enabledPids.filter(
+    pid => pid.controller === 'engine' && supportsPriority(pid)
+  );
+
+  if (eligiblePids.length <= MAX_SHORT_LIST_LENGTH) {
+    return [];
+  }
+
   const { engineSpeed, boost, knock } = assignRoles(enabledPids, {});
   const candidates = new Set(
     [...engineSpeed, ...boost, ...knock].flatMap(index =>
@@ -34,9 +46,6 @@ export function suggestPriorityPids(pids: readonly Pid[]): Pid[] {
   );
 
   return [...candidates]
-    .filter(
-      pid =>
-        pid.controller === 'engine' && supportsPriority(pid) && !pid.isPriority
-    )
+    .filter(pid => eligiblePids.includes(pid) && !pid.isPriority)
     .slice(0, MAX_PRIORITY_COUNT.engine - countPriority(pids, 'engine'));
 }

@@ -11,7 +11,7 @@ export const NUMERAL_HEIGHT_RATIO = 0.72;
 
 const HEADER_HEIGHT = 18;
 const CAPTION_FONT_SIZE = 12;
-const UNIT_FONT_SIZE = 13;
+const UNIT_FONT_SIZE_RANGE = { min: 11, max: 15 };
 const SPACING = 8;
 const RANGE_LABEL_HEIGHT = 16;
 /** The arc's caps are centred about 30° below its centre: 1.5 radii from its top. */
@@ -85,7 +85,12 @@ export function getGaugeGeometry(
     footerBaseline - footerFontSize * NUMERAL_HEIGHT_RATIO - SPACING;
   const body = { ...header, y: bodyTop, height: bodyBottom - bodyTop };
   const { track, value } = getBodyGeometry(style, body, right);
-  const unitFontSize = UNIT_FONT_SIZE * textScale;
+  const unitFontSize =
+    textScale *
+    Math.min(
+      Math.max(size.width * 0.075, UNIT_FONT_SIZE_RANGE.min),
+      UNIT_FONT_SIZE_RANGE.max
+    );
 
   return {
     header,
@@ -94,7 +99,7 @@ export function getGaugeGeometry(
     unit: {
       baseline: value.baseline + (style === 'ROUND' ? unitFontSize + 4 : 0),
       fontSize: unitFontSize,
-      maxWidth: (value.right - value.left) * (style === 'ROUND' ? 0.9 : 0.36)
+      maxWidth: (value.right - value.left) * (style === 'ROUND' ? 0.9 : 0.42)
     },
     footer: {
       left: GAUGE_PADDING,

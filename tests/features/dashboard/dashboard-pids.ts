@@ -1,4 +1,5 @@
-import { createPidDefinition } from '../../support/pid-factory';
+import { STARTER_PIDS } from '../../../src/features/dashboard/starter-pids';
+import { createPidDefinition, createVariable } from '../../support/pid-factory';
 
 export const SPEED_PID = createPidDefinition({ scale: 0.25 });
 
@@ -14,3 +15,34 @@ export const KNOCK_PID = createPidDefinition({
   rangeMax: -5,
   warnMin: -2
 });
+
+/** The starter list and more: too many mode 22 PIDs for the default sample interval. */
+export const LONG_PID_LIST = [
+  ...STARTER_PIDS,
+  ...[
+    '1004',
+    '1040',
+    '1041',
+    '14EC',
+    '201A',
+    '201E',
+    '2025',
+    '2028',
+    '202F',
+    '2032',
+    '2033',
+    '209A',
+    '20BA',
+    '39A2',
+    '437C',
+    '4380'
+  ].map((identifierHex, index) =>
+    createPidDefinition({
+      name: `Sensor ${index}`,
+      variable: createVariable(index),
+      identifierHex,
+      unit: '',
+      tabField: 'Other'
+    })
+  )
+];

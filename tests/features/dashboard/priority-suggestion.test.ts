@@ -1,9 +1,10 @@
 import { suggestPriorityPids } from '../../../src/features/dashboard/priority-suggestion';
 import { STARTER_PIDS } from '../../../src/features/dashboard/starter-pids';
 import { createPid } from '../../support/pid-factory';
+import { LONG_PID_LIST } from './dashboard-pids';
 
 function suggestVariables(overridesByVariable = {}) {
-  const pids = STARTER_PIDS.map(definition =>
+  const pids = LONG_PID_LIST.map(definition =>
     createPid({ ...definition, ...overridesByVariable[definition.variable] })
   );
 
@@ -39,6 +40,10 @@ describe('suggestPriorityPids', () => {
         kb: { mode: '3E', identifierHex: 'D0019885' }
       })
     ).toEqual(['map', 'amb', 'kc', 'kd']);
+  });
+
+  it('suggests nothing for a list of two requests, which would gain nothing', () => {
+    expect(suggestPriorityPids(STARTER_PIDS.map(createPid))).toEqual([]);
   });
 
   it('suggests no more than the priority request has room for', () => {

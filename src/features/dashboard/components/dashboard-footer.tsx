@@ -18,7 +18,7 @@ export function DashboardFooter({ tab }: { tab: GaugeTab }): ReactElement {
   return (
     <>
       <ScrollView
-        className="max-h-2/5 shrink-0 grow-0"
+        className="max-h-1/3 shrink-0 grow-0"
         contentContainerClassName="gap-2 px-4 pt-1"
       >
         <WarningBanner />

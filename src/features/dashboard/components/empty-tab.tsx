@@ -20,7 +20,7 @@ export function EmptyTab({
         title={hasOtherTabs ? 'No gauges on this tab' : 'Every PID is off'}
         description={
           hasOtherTabs
-            ? 'Pick another tab above, or put a PID on Default.'
+            ? 'Pick another tab, or move a PID here.'
             : 'Turn one on to see its gauge.'
         }
       >

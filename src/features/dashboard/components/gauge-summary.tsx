@@ -31,11 +31,6 @@ export function GaugeSummary({
 
   return (
     <View role="list">
-      <View aria-hidden className="flex-row justify-end gap-2 pb-1">
-        <ColumnHeading title="Now" className="w-1/4" />
-        <ColumnHeading title="Min" className="w-1/6" />
-        <ColumnHeading title="Max" className="w-1/6" />
-      </View>
       {gauges.map((gauge, index) => (
         <SummaryRow
           key={gauge.pid.id}
@@ -45,21 +40,6 @@ export function GaugeSummary({
         />
       ))}
     </View>
-  );
-}
-
-function ColumnHeading(props: {
-  title: string;
-  className: string;
-}): ReactElement {
-  return (
-    <Text
-      variant="overline"
-      tone="mutedForeground"
-      className={`text-right ${props.className}`}
-    >
-      {props.title}
-    </Text>
   );
 }
 
@@ -74,44 +54,49 @@ const SummaryRow = memo(function SummaryRow({
   ...reading
 }: SummaryRowProps): ReactElement {
   const { channel, fault } = gauge;
-  const decimalPlaces = getDecimalPlaces(channel);
   const tone: Tone = isWarning ? 'danger' : 'foreground';
-  const subtitle = fault?.detail ?? channel.unit;
+  const [valueText, minText, maxText] = [
+    reading.value,
+    reading.min,
+    reading.max
+  ].map(number => formatReading(number, getDecimalPlaces(channel)));
 
   return (
     <View
       accessible
       role="listitem"
       aria-label={describeReading(gauge, reading, isWarning)}
-      className="min-h-12 flex-row items-center gap-2 border-t border-border py-1"
+      className="flex-row items-center gap-2 border-t border-border py-1.5"
     >
+      <View className="flex-1">
+        <Text weight="medium" tone={tone}>
+          {channel.name}
+        </Text>
+        <Text variant="caption" tone="mutedForeground" isTabular>
+          {fault?.detail ?? `Min ${minText}   Max ${maxText}`}
+        </Text>
+      </View>
       {isWarning && <Icon icon={TriangleAlertIcon} tone="danger" size={16} />}
-      <Text variant="label" weight="medium" tone={tone} className="flex-1">
-        {channel.name}
-        <Text variant="label" tone="mutedForeground">
-          {subtitle && `  ${subtitle}`}
-        </Text>
-      </Text>
-      <Text
-        variant="title"
-        weight="bold"
-        tone={fault ? 'warning' : tone}
-        isTabular
-        className="min-w-1/4 text-right"
-      >
-        {fault?.title ?? formatReading(reading.value, decimalPlaces)}
-      </Text>
-      {[reading.min, reading.max].map((extreme, index) => (
+      <View className="flex-row items-baseline gap-1">
         <Text
-          key={index}
-          variant="label"
-          tone="mutedForeground"
+          variant="headline"
+          weight="bold"
+          tone={fault ? 'warning' : tone}
           isTabular
-          className="min-w-1/6 text-right"
+          maxFontSizeMultiplier={1.2}
         >
-          {formatReading(extreme, decimalPlaces)}
+          {fault?.title ?? valueText}
         </Text>
-      ))}
+        <Text
+          variant="caption"
+          tone="mutedForeground"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          className="w-11"
+        >
+          {fault ? '' : channel.unit}
+        </Text>
+      </View>
     </View>
   );
 });

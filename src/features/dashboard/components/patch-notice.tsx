@@ -19,8 +19,8 @@ export function PatchNotice(): ReactElement | null {
     <Notice
       icon={CpuIcon}
       tone="warning"
-      title="Mode 3E needs the high-speed logging patch"
-      description="This ECU does not have it. Mode 22 PIDs keep running."
+      title="Mode 3E is not available"
+      description="It needs the high-speed logging patch on the ECU. Mode 22 PIDs keep running."
       action={<DismissButton onPress={() => setIsDismissed(true)} />}
     />
   );

@@ -7,7 +7,9 @@ import { useStore } from 'zustand';
 import { Button } from '../../../components/ui/button';
 import type { LucideIcon } from '../../../components/ui/icon';
 import { Notice } from '../../../components/ui/notice';
+import { playSelectionHaptic } from '../../../lib/haptics';
 import { useConnection } from '../../connection/connection.context';
+import type { ConnectionError } from '../../connection/connection.types';
 import { usePreference } from '../../preferences/preferences.context';
 import { useLinkStatus } from '../hooks/use-link-status';
 import { LINK_STATUS_LABELS, type LinkStatus } from '../link-status';
@@ -28,7 +30,7 @@ const CONTENTS: Record<
   },
   connecting: {
     icon: BluetoothSearchingIcon,
-    description: 'Gauges start in a moment.'
+    description: 'Looking for the adapter.'
   },
   disconnected: {
     icon: BluetoothOffIcon,
@@ -36,11 +38,16 @@ const CONTENTS: Record<
   }
 };
 
+const ERROR_DESCRIPTIONS: Partial<Record<ConnectionError['kind'], string>> = {
+  bluetoothOff: 'Bluetooth is off.',
+  permissionDenied: 'Bluetooth is not allowed.'
+};
+
 export function ReconnectBanner(): ReactElement | null {
   const navigation = useNavigation();
   const connection = useConnection();
   const status = useLinkStatus();
-  const hasFailed = useStore(connection.store, state => state.error !== null);
+  const error = useStore(connection.store, state => state.error);
   const hasLastAdapter = usePreference('lastAdapter') !== null;
 
   if (status === 'live') {
@@ -48,28 +55,29 @@ export function ReconnectBanner(): ReactElement | null {
   }
 
   function reconnect(): void {
-    if (hasLastAdapter) {
-      connection.connectToLastAdapter();
-    }
+    playSelectionHaptic();
+    connection.connectToLastAdapter();
 
-    // Connect lists the adapters, and explains a failure that repeats.
-    if (!hasLastAdapter || (hasFailed && status === 'disconnected')) {
+    // Another attempt alone is unlikely to help here, and Connect says what will.
+    if (!hasLastAdapter || error !== null || status === 'ignitionOff') {
       navigation.navigate('Connect');
     }
   }
 
+  const { icon, tone, description } = CONTENTS[status];
+
   return (
     <Notice
-      {...CONTENTS[status]}
+      icon={icon}
+      tone={tone}
       title={LINK_STATUS_LABELS[status]}
+      description={(error && ERROR_DESCRIPTIONS[error.kind]) ?? description}
       action={
-        status !== 'connecting' && (
-          <Button
-            label={hasLastAdapter ? 'Reconnect' : 'Connect'}
-            size="small"
-            onPress={reconnect}
-          />
-        )
+        <Button
+          label={hasLastAdapter ? 'Reconnect' : 'Connect'}
+          size="small"
+          onPress={reconnect}
+        />
       }
     />
   );

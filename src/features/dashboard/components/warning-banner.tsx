@@ -12,7 +12,7 @@ import { useLiveValues } from '../live-values.context';
 const MAX_BANNER_LINE_COUNT = 3;
 
 function joinLines(lines: readonly WarningLine[]): string {
-  return lines.map(line => `${line.name}: ${line.valueText}`).join('  ·  ');
+  return lines.map(line => `${line.name}: ${line.valueText}`).join(' · ');
 }
 
 /** Names each gauge that passed a limit, with its worst value. A tap dismisses it. */
@@ -35,12 +35,14 @@ export function WarningBanner(): ReactElement | null {
       <Icon icon={TriangleAlertIcon} tone="danger" />
       <View className="flex-1 gap-0.5">
         {lines.slice(-MAX_BANNER_LINE_COUNT).map(line => (
-          <Text key={line.pidId} weight="medium" isTabular>
-            {line.name}:{' '}
-            <Text weight="bold" tone="danger" isTabular>
+          <View key={line.pidId} className="flex-row flex-wrap gap-x-2">
+            <Text weight="medium" className="shrink">
+              {line.name}
+            </Text>
+            <Text weight="bold" tone="danger" isTabular className="shrink">
               {line.valueText}
             </Text>
-          </Text>
+          </View>
         ))}
         {hiddenLineCount > 0 && (
           <Text variant="label" tone="mutedForeground">
@@ -48,7 +50,7 @@ export function WarningBanner(): ReactElement | null {
           </Text>
         )}
       </View>
-      <Icon icon={XIcon} tone="mutedForeground" size={18} />
+      <Icon icon={XIcon} tone="mutedForeground" size={22} />
     </Pressable>
   );
 }

@@ -10,6 +10,8 @@ import { drawText, measureText } from './glyph-font';
 const TICK_INTERVAL_COUNT = 20;
 const TICKS_PER_MAJOR_TICK = 5;
 const RANGE_LABEL_FONT_SIZE = 10.5;
+/** Replacing with the group turns "2.50" into "2.5" and "-1.00" into "-1". */
+const TRAILING_ZEROS_PATTERN = /\.0+$|(\.\d*[1-9])0+$/;
 
 /** Draws the parts of a gauge that no reading changes. */
 export function drawScale(
@@ -63,21 +65,20 @@ function drawRangeLabels(
   { channel, decimalPlaces }: GaugeDrawing,
   { captionFont, paints }: GaugeTheme
 ): void {
-  [channel.rangeMin, channel.rangeMax].forEach((bound, fraction) => {
-    // Without trailing zeros: "2.5", not "2.50".
-    const text = formatReading(bound, decimalPlaces).replace(
-      /\.0*$|(\.\d*[1-9])0+$/,
-      '$1'
-    );
-    const arcEnd = getTrackPoint(track, fraction, 0);
-    const emWidth = measureText(captionFont, text);
-    const fontSize = Math.min(
-      RANGE_LABEL_FONT_SIZE,
-      (track.radius * 0.8) / emWidth
-    );
+  const texts = [channel.rangeMin, channel.rangeMax].map(bound =>
+    formatReading(bound, decimalPlaces).replace(TRAILING_ZEROS_PATTERN, '$1')
+  );
+  const widthsEms = texts.map(text => measureText(captionFont, text));
+  const fontSize = Math.min(
+    RANGE_LABEL_FONT_SIZE,
+    (track.radius * 0.7) / Math.max(...widthsEms)
+  );
+
+  texts.forEach((text, index) => {
+    const arcEnd = getTrackPoint(track, index, 0);
 
     drawText(canvas, captionFont, paints.mutedText, text, {
-      x: arcEnd.x - (emWidth * fontSize) / 2,
+      x: arcEnd.x - (widthsEms[index] * fontSize) / 2,
       baseline: arcEnd.y + RANGE_LABEL_FONT_SIZE + 4,
       fontSize
     });
