@@ -38,6 +38,8 @@ module.exports = {
         '<rootDir>/tests/support/set-up-native-modules.ts'
       ],
       moduleNameMapper: {
+        // Metro uses the source. The CommonJS build's worklets capture all of react-native.
+        '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
         '\\.css$': '<rootDir>/tests/support/inject-stylesheet.ts'
       },
       transform: {
