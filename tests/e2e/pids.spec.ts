@@ -79,6 +79,6 @@ test('the pickers build a tab field', async ({ page, preview }) => {
   await preview.pressButton('Save');
 
   await expect(
-    page.getByText('22 · 39A2 · % · Air;Default|BAR_V|2')
+    page.getByText('22 · 39A2 · % · Air; Default|BAR_V|2')
   ).toBeVisible();
 });

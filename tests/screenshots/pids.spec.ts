@@ -98,6 +98,8 @@ test('editor', async ({ page, preview }) => {
   await scrollTo(page.getByRole('button', { name: 'Advanced' }));
   await preview.captureScreen('pid-editor-advanced');
   await preview.pressButton('Add to a tab');
+  await preview.captureScreen('pid-editor-placement-new');
+  await preview.pressButton('Airflow tab');
   await page.getByRole('button', { name: 'Round', exact: true }).click();
   await preview.captureScreen('pid-editor-placement');
 });

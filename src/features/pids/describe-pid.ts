@@ -8,7 +8,8 @@ export function describePid(pid: PidDefinition): string {
     pid.mode === 'calculated' ? 'Calculated' : pid.mode,
     pid.identifierHex,
     pid.unit,
-    pid.tabField
+    // The space lets a long field wrap between its placements.
+    pid.tabField.replace(/;\s*/g, '; ')
   ]
     .filter(Boolean)
     .join(' · ');

@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import { UserError } from '../../lib/errors';
 import {
   RAW_VALUE_VARIABLE,
@@ -21,9 +22,12 @@ export function replaceDefinition(
     throw new UserError('This PID has been deleted.');
   }
 
+  const updated = { ...definition, id, sortIndex: previous.sortIndex };
+  const replacement = shallow(updated, previous) ? previous : updated;
+
   return pids.map(pid =>
     pid === previous
-      ? { ...definition, id, sortIndex: pid.sortIndex }
+      ? replacement
       : renameInput(pid, previous.variable, definition.variable)
   );
 }

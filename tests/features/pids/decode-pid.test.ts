@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createPidDecoder } from '../../../src/features/pids/decode-pid';
 import { createPidDefinition } from '../../support/pid-factory';
 

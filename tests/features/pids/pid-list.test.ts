@@ -90,6 +90,7 @@ describe('storage', () => {
     const pids = getPids();
 
     await list.setEnabled(ids, true);
+    await list.updatePid(ids[0], PEDAL);
 
     expect(getPids()).toBe(pids);
   });

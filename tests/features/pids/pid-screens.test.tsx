@@ -45,6 +45,11 @@ async function selectRows(...names) {
   }
 }
 
+/** The selection's own button has the same text as the dialog's. */
+function confirmDeletion() {
+  return act(async () => fireEvent.press(screen.getByLabelText('Delete')));
+}
+
 describe('list', () => {
   it('marks an unknown style', async () => {
     await openList();
@@ -88,7 +93,7 @@ describe('list', () => {
     await selectRows('Manifold');
     await pressButton('Delete selected');
     await screen.findByText(/Boost is calculated from it/);
-    await pressButton('Delete');
+    await confirmDeletion();
 
     expect(getColumn('name')).toEqual(['Pedal']);
   });

@@ -32,18 +32,29 @@ export interface PidFile {
 /** Reads and closes `file`. Throws a `UserError` unless it is a PID list. */
 export async function readPidFile(file: InputFile): Promise<PidFile> {
   try {
-    const bytes = await file.readBytes(MAX_FILE_BYTE_COUNT + 1);
-
-    if (bytes.length > MAX_FILE_BYTE_COUNT) {
+    if (file.sizeBytes > MAX_FILE_BYTE_COUNT) {
       throw new UserError(
         `This file is over ${MAX_FILE_MEGABYTES} MB, the limit for a PID list. If it is a log, import it under Logs.`
       );
     }
 
-    return parsePidFile(createCsvDecoder(file.name)(bytes, true));
+    return parsePidFile(await readText(file));
   } finally {
     file.close();
   }
+}
+
+async function readText(file: InputFile): Promise<string> {
+  const decodePiece = createCsvDecoder(file.name);
+  let text = '';
+  let bytes: Uint8Array;
+
+  do {
+    bytes = await file.readBytes(MAX_FILE_BYTE_COUNT);
+    text += decodePiece(bytes, bytes.length === 0);
+  } while (bytes.length > 0);
+
+  return text;
 }
 
 export function parsePidFile(fileText: string): PidFile {

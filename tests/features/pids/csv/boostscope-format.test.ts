@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { formatPidCsv } from '../../../../src/features/pids/csv/export-pids';
 import { DEFAULT_PID_FIELDS } from '../../../../src/features/pids/pid-fields';
 import { pidSchema } from '../../../../src/features/pids/pid.schema';

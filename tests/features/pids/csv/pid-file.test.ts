@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createMemoryInputFile } from '../../../../dev/memory-input-file';
 import { readPidFile } from '../../../../src/features/pids/csv/pid-file';
 import { findPidListError } from '../../../../src/features/pids/pid-list-rules';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { compileExpression } from '../../../../src/features/pids/expression/compile-expression';
 import {
   getExpressionVariables,

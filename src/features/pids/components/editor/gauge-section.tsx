@@ -20,7 +20,7 @@ const STYLE_NAMES = GAUGE_STYLES.join(', ');
 function describePlacement({ style, position }: Placement): string {
   const styleLabel = style ? GAUGE_STYLE_LABELS[style] : 'Default style';
 
-  return position === null ? styleLabel : `${styleLabel} · ${position}`;
+  return position === null ? styleLabel : `${styleLabel}, position ${position}`;
 }
 
 export function GaugeSection({ control, fields }: SectionProps): ReactElement {

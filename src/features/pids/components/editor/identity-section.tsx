@@ -11,7 +11,6 @@ export function IdentitySection({ control }: SectionProps): ReactElement {
         control={control}
         name="name"
         label="Name"
-        placeholder="Engine Speed"
         autoCapitalize="words"
       />
       <View className="flex-row gap-3">

@@ -47,7 +47,8 @@ export function PlacementPicker({
 
   return (
     <>
-      <View className="items-center">
+      {/* Tall enough for every style, so that the chips do not move. */}
+      <View className="min-h-48 items-center justify-center">
         <FieldPreview fields={fields} style={draft.style} />
       </View>
       <Field label="Style">

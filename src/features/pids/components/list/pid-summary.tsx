@@ -49,12 +49,7 @@ export function PidSummary({
       </View>
       <View className="flex-1 py-2">
         <View className="flex-row items-center gap-1.5">
-          <Text
-            weight="medium"
-            tone={tone}
-            numberOfLines={2}
-            className="shrink"
-          >
+          <Text weight="medium" tone={tone} className="shrink">
             {pid.name}
           </Text>
           {pid.isPriority && (
