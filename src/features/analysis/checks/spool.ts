@@ -1,5 +1,5 @@
 import { sliceRows, type RowRange } from '../role-series';
-import { getMax, getMin } from '../statistics';
+import { findMaxIndex, getMax, getMin } from '../statistics';
 import { findTimeIndex, type PullRows } from './pull-rows';
 
 export const BOOST_TOLERANCE_KPA = 15;
@@ -8,7 +8,7 @@ const LOOKAHEAD_MS = 500;
 const STALL_RISE_KPA = 5;
 
 /** The charge pressure and its target in each row of a pull. */
-export interface Pressures {
+interface Pressures {
   actualKpa: Float64Array;
   targetKpa: Float64Array;
 }
@@ -36,16 +36,20 @@ function findSpooledIndex(
       targetKpa[index],
       targetKpa[Math.min(aheadIndex, range.endRowIndex)]
     );
-    const hasReachedTarget =
-      actualKpa[index] >= risingTargetKpa - BOOST_TOLERANCE_KPA;
-    const hasStalled =
+
+    if (actualKpa[index] >= risingTargetKpa - BOOST_TOLERANCE_KPA) {
+      return index;
+    }
+
+    const topIndex =
+      index + findMaxIndex(actualKpa.subarray(index, aheadIndex + 1));
+
+    if (
       aheadIndex <= range.endRowIndex &&
       actualKpa[index] >= halfwayKpa &&
-      getMax(actualKpa.subarray(index, aheadIndex + 1)) - actualKpa[index] <
-        STALL_RISE_KPA;
-
-    if (hasReachedTarget || hasStalled) {
-      return index;
+      actualKpa[topIndex] - actualKpa[index] < STALL_RISE_KPA
+    ) {
+      return topIndex;
     }
   }
 

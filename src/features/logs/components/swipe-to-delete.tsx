@@ -1,52 +1,71 @@
 import TrashIcon from 'lucide-react-native/icons/trash';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native-css/components';
-import Swipeable, {
-  type SwipeableMethods
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { Icon } from '../../../components/ui/icon';
 import { playImpactHaptic } from '../../../lib/haptics';
+import { SETTLE_SPRING } from '../../../theme/motion';
 
-const TRIGGER_DISTANCE = 72;
+const ACTIVATION_DISTANCE = 12;
+const TRIGGER_DISTANCE = 64;
+const MAX_DISTANCE = 96;
 
 interface SwipeToDeleteProps {
   isEnabled: boolean;
   /** Must ask before it deletes. */
   onDelete: () => void;
+  /** Must be opaque, to cover the hint. */
   children: ReactNode;
 }
 
-/** Hidden from screen readers, which use the row's menu. */
-function renderDeleteHint(): ReactElement {
-  return (
-    <View aria-hidden className="w-24 items-center justify-center bg-recording">
-      <Icon icon={TrashIcon} tone="onFill" />
-    </View>
-  );
-}
-
-/** The row springs back at once, so a recycled row is never left open. */
+/** The row springs back on release, so a recycled row is never left open. */
 export function SwipeToDelete({
   isEnabled,
   onDelete,
   children
 }: SwipeToDeleteProps): ReactElement {
-  const swipeableRef = useRef<SwipeableMethods>(null);
+  const offsetX = useSharedValue(0);
+  const rowStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: offsetX.get() }]
+  }));
+
+  function handleSwipe(): void {
+    playImpactHaptic();
+    onDelete();
+  }
+
+  const gesture = Gesture.Pan()
+    .enabled(isEnabled)
+    .activeOffsetX(-ACTIVATION_DISTANCE)
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onUpdate(event => offsetX.set(clamp(event.translationX, -MAX_DISTANCE, 0)))
+    .onEnd((event, isSuccessful) => {
+      offsetX.set(withSpring(0, SETTLE_SPRING));
+
+      if (isSuccessful && event.translationX <= -TRIGGER_DISTANCE) {
+        scheduleOnRN(handleSwipe);
+      }
+    });
 
   return (
-    <Swipeable
-      ref={swipeableRef}
-      enabled={isEnabled}
-      rightThreshold={TRIGGER_DISTANCE}
-      overshootRight={false}
-      renderRightActions={renderDeleteHint}
-      onSwipeableWillOpen={() => {
-        swipeableRef.current?.close();
-        playImpactHaptic();
-        onDelete();
-      }}
-    >
-      {children}
-    </Swipeable>
+    <View className="overflow-hidden">
+      <View
+        aria-hidden
+        style={{ width: MAX_DISTANCE }}
+        className="absolute top-px right-0 bottom-px items-center justify-center bg-recording"
+      >
+        <Icon icon={TrashIcon} tone="onFill" />
+      </View>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Animated.View style={rowStyle}>{children}</Animated.View>
+      </GestureDetector>
+    </View>
   );
 }

@@ -64,32 +64,36 @@ export function openCsvStream(
       text = text.slice(offset);
 
       async function parseRows(isUnterminated: boolean): Promise<void> {
-        const { data, meta }: Papa.ParseResult<string[]> = parser.parse(
+        const { data, errors, meta }: Papa.ParseResult<string[]> = parser.parse(
           text,
           0,
           !isUnterminated
         );
+        text = text.slice(meta.cursor);
+
+        if (
+          text.length > MAX_ROW_CHARACTER_COUNT ||
+          errors.some(error => error.code === 'MissingQuotes')
+        ) {
+          throw new UserError(
+            `Line ${lineNumber} never ends. Check it for a stray quotation mark.`
+          );
+        }
+
         await onRows({
           rows: data,
           firstLineNumber: lineNumber,
           isUnterminated
         });
         lineNumber += data.length;
-        text = text.slice(meta.cursor);
       }
 
       await parseRows(false);
 
-      while (!isAtEnd && text.length <= MAX_ROW_CHARACTER_COUNT) {
+      while (!isAtEnd) {
         onProgress(Math.min(readByteCount / file.sizeBytes, 1));
         await readPiece();
         await parseRows(false);
-      }
-
-      if (!isAtEnd || text.includes('\n')) {
-        throw new UserError(
-          `Line ${lineNumber} never ends. Check it for a stray quotation mark.`
-        );
       }
 
       await parseRows(true);

@@ -40,6 +40,20 @@ function findSplitIndex(timesMs: Float64Array): number {
     : Math.min(Math.max(timesMs.length >> 1, lowIndex), highIndex);
 }
 
+/** `timesMs` holds two times, over `spanMs` apart. Each row stays on its side. */
+function spreadAroundPause(timesMs: Float64Array, spanMs: number): void {
+  const lastIndex = timesMs.length - 1;
+  const stepMs = spanMs / timesMs.length;
+
+  timesMs.set(
+    timesMs.map((timeMs, index) =>
+      roundToMicroseconds(
+        timeMs + stepMs * (timeMs === timesMs[0] ? index : index - lastIndex)
+      )
+    )
+  );
+}
+
 /**
  * Spaces rows evenly between the first and last time, in place. Where that
  * would move a row too far, as across a pause, each half is spaced on its own.
@@ -53,10 +67,12 @@ function spreadEvenly(timesMs: Float64Array, maxShiftMs: number): void {
   const isTooFar = timesMs.some(
     (timeMs, index) => Math.abs(timeMs - evenTimesMs[index]) > maxShiftMs
   );
-  const splitIndex = isTooFar ? findSplitIndex(timesMs) : -1;
+  const splitIndex = findSplitIndex(timesMs);
 
-  if (splitIndex === -1) {
+  if (!isTooFar) {
     timesMs.set(evenTimesMs);
+  } else if (splitIndex === -1) {
+    spreadAroundPause(timesMs, maxShiftMs / MAX_SHIFT_STEP_COUNT);
   } else {
     spreadEvenly(timesMs.subarray(0, splitIndex + 1), maxShiftMs);
     spreadEvenly(timesMs.subarray(splitIndex), maxShiftMs);
