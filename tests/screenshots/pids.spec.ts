@@ -135,3 +135,20 @@ for (const [width, height] of [
     await preview.captureScreen(`pid-editor-overfull-${width}`);
   });
 }
+
+test('sheets at 320', async ({ page, preview }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openList(preview, 'empty');
+  await preview.captureScreen('pids-empty-320');
+  await preview.pickFile(
+    () => preview.pressButton('Import CSV'),
+    `${FIXTURE_DIRECTORY}/pids-invalid-rows.csv`
+  );
+  await preview.captureScreen('pids-import-320');
+  await preview.pressButton('Add 2 PIDs');
+  await page.getByText('Added 2 PIDs').waitFor();
+  await page.getByText('Added 2 PIDs').waitFor({ state: 'hidden' });
+  await openEditor(page, 'Unknown Style');
+  await preview.pressButton('Default, Default style');
+  await preview.captureScreen('pid-editor-placement-320');
+});

@@ -35,7 +35,7 @@ function createSections(plan: ImportPlan): ReportSection[] {
       }))
     },
     {
-      title: 'Adjustments',
+      title: 'Adjusted',
       tone: 'foreground',
       data: [
         ...plan.ignoredColumns.map(column => ({
