@@ -2,7 +2,6 @@ import type { Clock } from '../../lib/clock';
 import { createEmitter, type Unsubscribe } from '../../lib/subscription';
 import { assignRoles } from '../analysis/channel-roles';
 import { isLinkLive, type Connection } from '../connection/connection.types';
-import { getLimitExcess } from '../gauges/gauge-scale';
 import { EMPTY_READING, type Reading } from '../gauges/reading';
 import type { PidList } from '../pids/pid-list';
 import type { Pid } from '../pids/pid.types';
@@ -35,8 +34,9 @@ interface ReadingTable {
   mins: Float64Array;
   maxes: Float64Array;
   indexesByPidId: ReadonlyMap<string, number>;
-  /** The indexes of the PIDs that have a warning limit. */
-  limitedIndexes: readonly number[];
+  /** The warning limits, infinite where a PID has none. */
+  lowerLimits: Float64Array;
+  upperLimits: Float64Array;
   engineSpeedIndex: number | null;
 }
 
@@ -51,25 +51,10 @@ function createReadingTable(pids: readonly Pid[]): ReadingTable {
     mins: createUnreadValues(pids.length),
     maxes: createUnreadValues(pids.length),
     indexesByPidId: new Map(pids.map((pid, index) => [pid.id, index])),
-    limitedIndexes: pids.flatMap(({ warnMin, warnMax }, index) =>
-      warnMin === null && warnMax === null ? [] : [index]
-    ),
+    lowerLimits: Float64Array.from(pids, pid => pid.warnMin ?? -Infinity),
+    upperLimits: Float64Array.from(pids, pid => pid.warnMax ?? Infinity),
     engineSpeedIndex: assignRoles(pids, {}).engineSpeed[0] ?? null
   };
-}
-
-function updateExtremes({ values, mins, maxes }: ReadingTable): void {
-  for (let index = 0; index < values.length; index += 1) {
-    const value = values[index];
-
-    if (Number.isNaN(value)) {
-      continue;
-    }
-
-    // A comparison with NaN is false, so the first value sets both extremes.
-    mins[index] = mins[index] < value ? mins[index] : value;
-    maxes[index] = maxes[index] > value ? maxes[index] : value;
-  }
 }
 
 /** Tracks every sample, whichever screen is open. A changed PID list starts afresh. */
@@ -83,21 +68,33 @@ export function createLiveValues({
   const warningTracker = createWarningTracker(clock);
   let table = createReadingTable([]);
 
-  function recordViolations(): void {
-    const { pids, values, limitedIndexes, engineSpeedIndex } = table;
+  function recordViolation(index: number): void {
+    const { pids, values, engineSpeedIndex } = table;
+    const engineSpeedRpm =
+      engineSpeedIndex === null || engineSpeedIndex === index
+        ? NaN
+        : values[engineSpeedIndex];
 
-    for (const index of limitedIndexes) {
-      if (getLimitExcess(pids[index], values[index]) > 0) {
-        const engineSpeedRpm =
-          engineSpeedIndex === null || engineSpeedIndex === index
-            ? NaN
-            : values[engineSpeedIndex];
+    warningTracker.recordViolation(pids[index], values[index], engineSpeedRpm);
+  }
 
-        warningTracker.recordViolation(
-          pids[index],
-          values[index],
-          engineSpeedRpm
-        );
+  /** Runs for every value of every sample, so the usual value makes no call. */
+  function updateExtremesAndWarnings(): void {
+    const { values, mins, maxes, lowerLimits, upperLimits } = table;
+    const valueCount = values.length;
+
+    for (let index = 0; index < valueCount; index += 1) {
+      const value = values[index];
+      const isBetweenExtremes = value >= mins[index] && value <= maxes[index];
+
+      if (!isBetweenExtremes && !Number.isNaN(value)) {
+        // A comparison with NaN is false, so the first value sets both.
+        mins[index] = mins[index] < value ? mins[index] : value;
+        maxes[index] = maxes[index] > value ? maxes[index] : value;
+      }
+
+      if (value < lowerLimits[index] || value > upperLimits[index]) {
+        recordViolation(index);
       }
     }
   }
@@ -108,8 +105,7 @@ export function createLiveValues({
     }
 
     table.values = values;
-    updateExtremes(table);
-    recordViolations();
+    updateExtremesAndWarnings();
     changes.emit('sample');
   }
 

@@ -155,6 +155,15 @@ describe('the saved-log notice', () => {
     ).toBeOnTheScreen();
   });
 
+  it('makes way for the gauges during the next log', async () => {
+    const { advance } = await recordLog();
+
+    await pressButton('Log: Off');
+    await advance(100);
+
+    expect(screen.queryByText('Log saved')).toBeNull();
+  });
+
   it('goes away by itself', async () => {
     const { advance } = await recordLog();
     expect(screen.getByText('Log saved')).toBeOnTheScreen();

@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { getGaugeLabel, LABEL_DELAY_MS } from '../../support/gauge-queries';
+import { readFileSync } from 'node:fs';
+import {
+  getGaugeLabel,
+  getGaugeNames,
+  LABEL_DELAY_MS
+} from '../../support/gauge-queries';
 import { pressButton, renderApp } from '../../support/render-app';
 
 describe('the first launch', () => {
@@ -8,6 +13,17 @@ describe('the first launch', () => {
 
     expect(screen.getByText('Two steps to live gauges')).toBeOnTheScreen();
     expect(runtime.pidList.store.getState().pids).toEqual([]);
+  });
+
+  it('imports a list without leaving the Dashboard', async () => {
+    const { phone } = await renderApp();
+    const content = readFileSync('tests/fixtures/csv/pids-clean.csv');
+
+    phone.files.pickerFile = { name: 'pids.csv', content };
+    await pressButton('Import a list');
+    await pressButton(/5 PIDs$/);
+
+    expect(getGaugeNames()).toEqual(['Engine Speed', 'Intake Temp']);
   });
 
   it('leads from nothing to live gauges', async () => {

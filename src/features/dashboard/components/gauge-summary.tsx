@@ -73,7 +73,7 @@ const SummaryRow = memo(function SummaryRow({
           {channel.name}
         </Text>
         <Text variant="caption" tone="mutedForeground" isTabular>
-          {fault?.detail ?? `Min ${minText}   Max ${maxText}`}
+          {fault?.detail ?? `Min\u00A0${minText}   Max\u00A0${maxText}`}
         </Text>
       </View>
       {isWarning && <Icon icon={TriangleAlertIcon} tone="danger" size={16} />}

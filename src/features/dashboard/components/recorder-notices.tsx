@@ -44,8 +44,13 @@ export function LogSavedNotice(): ReactElement | null {
   const summary = useStore(useLogRepository().store, ({ summaries }) =>
     summaries.find(({ id }) => id === session?.id)
   );
+  const isLogging = useStore(
+    useRecorder().store,
+    state => state.status === 'logging'
+  );
 
-  if (!session || !summary) {
+  // During the next pull the gauges need the space.
+  if (!session || !summary || isLogging) {
     return null;
   }
 

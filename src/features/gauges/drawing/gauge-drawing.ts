@@ -10,7 +10,7 @@ export const DEGREE_UNIT = '°';
 const UNIT_GAP = 4;
 
 /** What a frame needs to draw one gauge. Plain data, copied to the UI thread. */
-export interface GaugeDrawing extends Gauge {
+export interface GaugeDrawing extends Omit<Gauge, 'fault'> {
   geometry: GaugeGeometry;
   decimalPlaces: number;
   valueSuffix: string;
@@ -19,14 +19,14 @@ export interface GaugeDrawing extends Gauge {
 }
 
 export function createGaugeDrawing(
-  gauge: Gauge,
+  { channel, style, readingIndex, frame }: Gauge,
   { captionFont }: GaugeTheme,
   textScale: number
 ): GaugeDrawing {
-  const { unit } = gauge.channel;
-  const geometry = getGaugeGeometry(gauge.style, gauge.frame, textScale);
+  const { unit } = channel;
+  const geometry = getGaugeGeometry(style, frame, textScale);
   const hasTrailingUnit =
-    gauge.style !== 'ROUND' && unit !== '' && unit !== DEGREE_UNIT;
+    style !== 'ROUND' && unit !== '' && unit !== DEGREE_UNIT;
 
   function measureUnit(): number {
     const { fontSize, maxWidth } = geometry.unit;
@@ -37,9 +37,12 @@ export function createGaugeDrawing(
   }
 
   return {
-    ...gauge,
+    channel,
+    style,
+    readingIndex,
+    frame,
     geometry,
-    decimalPlaces: getDecimalPlaces(gauge.channel),
+    decimalPlaces: getDecimalPlaces(channel),
     valueSuffix: unit === DEGREE_UNIT ? unit : '',
     unitWidth: hasTrailingUnit ? measureUnit() : 0
   };

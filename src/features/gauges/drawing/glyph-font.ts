@@ -26,7 +26,7 @@ export interface TextPlacement {
 }
 
 export function createGlyphFont(font: SkFont): GlyphFont {
-  font.setSubpixel(true);
+  // Unhinted advances stay right when the text is scaled.
   font.setLinearMetrics(true);
 
   const ids = [
