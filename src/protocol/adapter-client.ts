@@ -1,17 +1,12 @@
-import {
-  throwIfAborted,
-  waitForDelay,
-  waitForEvent
-} from '../lib/cancellation';
-import type { Clock } from '../lib/clock';
-import { ignoreRejection } from '../lib/errors';
-import { createEmitter, type Unsubscribe } from '../lib/subscription';
-import type { AdapterTransport } from './adapter-transport';
+import { waitForDelay } from '../lib/cancellation';
+import type { Unsubscribe } from '../lib/subscription';
 import { CONTROLLERS } from './controller';
-import { getFrameOrigin, type Frame, type FrameOrigin } from './frame';
-import { createFrameReassembler } from './frame-reassembler';
 import {
-  encodeCommand,
+  createFrameChannel,
+  type FrameChannelOptions,
+  type ReceivedFrame
+} from './frame-channel';
+import {
   encodeUdsRequest,
   SETTING_NUMBERS,
   type AdapterCommand,
@@ -20,8 +15,8 @@ import {
 import { decodeStMinMicroseconds } from './stmin';
 import {
   getRequestController,
+  isResponsePending,
   parseReply,
-  RESPONSE_PENDING_CODE,
   type UdsReply,
   type UdsRequest
 } from './uds';
@@ -57,152 +52,119 @@ export interface AdapterClient {
   sendRequest(request: UdsRequest): Promise<UdsReply>;
   /** Appends `request` to a poll list. The adapter also sends it once. */
   addPollRequest(request: UdsRequest): Promise<UdsReply>;
+  startPolling(): void;
   /** Erases both poll lists and waits out the replies that are in flight. */
   stopPolling(): Promise<void>;
   onPolledReply(listener: (reply: PolledReply) => void): Unsubscribe;
-  /** Resolves to null on a timeout. */
+  /** Resolves to the next whole reply, or to null on a timeout. */
   waitForPolledReply(): Promise<PolledReply | null>;
   /** Resolves to null on a timeout. */
   readSetting(setting: ReadableSetting): Promise<Uint8Array | null>;
   setStMin(stMinByte: number): void;
 }
 
-interface AdapterClientOptions {
-  transport: AdapterTransport;
-  clock: Clock;
-  signal: AbortSignal;
+function toPolledReply({ frame, origin }: ReceivedFrame): PolledReply | null {
+  const { payload, isTruncated } = frame;
+
+  return origin.kind === 'poll'
+    ? { uptimeMs: origin.uptimeMs, payload, isTruncated }
+    : null;
 }
 
-export function createAdapterClient({
-  transport,
-  clock,
-  signal
-}: AdapterClientOptions): AdapterClient {
-  const frames = createEmitter<{ frame: Frame; origin: FrameOrigin }>();
-  const polledReplies = createEmitter<PolledReply>();
-  let frameCount = 0;
+function getTimeoutMs(request: UdsRequest, stMinMs: number): number {
+  const consecutiveFrameCount = Math.floor(
+    encodeUdsRequest(request).length / CAN_FRAME_PAYLOAD_BYTE_COUNT
+  );
+
+  return (
+    REPLY_TIMEOUT_MS +
+    consecutiveFrameCount * (stMinMs + CAN_FRAME_ALLOWANCE_MS)
+  );
+}
+
+export function createAdapterClient(
+  options: FrameChannelOptions
+): AdapterClient {
+  const { clock, signal } = options;
+  const { sendCommand, onFrame, waitForFrame } = createFrameChannel(options);
+  let carFrameCount = 0;
+  let pendingDeadlineMs = -Infinity;
   let stMinMs = 0;
 
-  function handleFrame(frame: Frame): void {
-    const origin = getFrameOrigin(frame);
-    const { payload, isTruncated } = frame;
-    frameCount += 1;
+  onFrame(({ frame, origin }) => {
+    if (origin.kind !== 'setting') {
+      carFrameCount += 1;
 
-    if (origin.kind === 'poll') {
-      polledReplies.emit({ uptimeMs: origin.uptimeMs, payload, isTruncated });
-    } else if (!isTruncated) {
-      frames.emit({ frame, origin });
+      if (isResponsePending(frame.payload)) {
+        pendingDeadlineMs = clock.getMonotonicMs() + PENDING_TIMEOUT_MS;
+      }
     }
-  }
+  });
 
-  function sendCommand(command: AdapterCommand): void {
-    throwIfAborted(signal);
-
-    for (const packet of encodeCommand(command, transport.getMtu())) {
-      // A failed write is a lost packet: the reply timeout covers it.
-      transport.write(packet).catch(ignoreRejection);
-    }
-  }
-
-  function waitWithTimeout<T>(
-    timeoutMs: number,
-    subscribe: (emit: (event: T) => void) => Unsubscribe
-  ): Promise<T | null> {
-    return waitForEvent<T | null>(signal, emit => {
-      const cancelTimeout = clock.scheduleTimeout(() => emit(null), timeoutMs);
-      const unsubscribe = subscribe(emit);
-
-      return () => {
-        cancelTimeout();
-        unsubscribe();
-      };
-    });
-  }
-
-  function getTimeoutMs(request: UdsRequest): number {
-    const consecutiveFrameCount = Math.floor(
-      encodeUdsRequest(request).length / CAN_FRAME_PAYLOAD_BYTE_COUNT
-    );
-
-    return (
-      REPLY_TIMEOUT_MS +
-      consecutiveFrameCount * (stMinMs + CAN_FRAME_ALLOWANCE_MS)
-    );
-  }
-
-  function exchangeRequest(
+  async function exchangeRequest(
     kind: 'sendRequest' | 'addPollRequest',
     request: UdsRequest
   ): Promise<UdsReply> {
     const controller = getRequestController(request);
-    const timeoutMs = getTimeoutMs(request);
+    let pendingCount = 0;
 
-    return waitForEvent<UdsReply>(signal, emit => {
-      const handleTimeout = (): void => emit({ kind: 'noReply' });
-      let cancelTimeout = clock.scheduleTimeout(handleTimeout, timeoutMs);
-      let pendingCount = 0;
-
-      const unsubscribe = frames.subscribe(({ frame, origin }) => {
-        const reply =
-          origin.kind === 'controller' && origin.controller === controller
-            ? parseReply(request, frame.payload)
-            : null;
-
-        if (!reply) {
-          return;
+    sendCommand({ kind, request });
+    const finalReply = await waitForFrame(
+      getTimeoutMs(request, stMinMs),
+      ({ frame, origin }, restartTimeout) => {
+        if (origin.kind !== 'controller' || origin.controller !== controller) {
+          return null;
         }
 
-        if (
-          reply.kind !== 'negativeResponse' ||
-          reply.code !== RESPONSE_PENDING_CODE
-        ) {
-          emit(reply);
-        } else if (pendingCount < MAX_PENDING_COUNT) {
+        if (!isResponsePending(frame.payload)) {
+          return parseReply(request, frame.payload);
+        }
+
+        if (pendingCount < MAX_PENDING_COUNT) {
           pendingCount += 1;
-          cancelTimeout();
-          cancelTimeout = clock.scheduleTimeout(
-            handleTimeout,
-            PENDING_TIMEOUT_MS
-          );
+          restartTimeout(PENDING_TIMEOUT_MS);
         }
-      });
 
-      sendCommand({ kind, request });
+        return null;
+      }
+    );
 
-      return () => {
-        cancelTimeout();
-        unsubscribe();
-      };
+    return finalReply ?? { kind: 'noReply' };
+  }
+
+  async function readSetting(
+    setting: ReadableSetting
+  ): Promise<Uint8Array | null> {
+    sendCommand({ kind: 'getSetting', setting });
+
+    return waitForFrame(REPLY_TIMEOUT_MS, ({ frame, origin }) => {
+      // Upstream firmware leaves the flags at 0; forks echo the number.
+      const isMatch =
+        frame.flags === 0 ||
+        (frame.flags & SETTING_NUMBER_MASK) === SETTING_NUMBERS[setting];
+
+      return origin.kind === 'setting' && isMatch ? frame.payload : null;
     });
   }
 
-  function readSetting(setting: ReadableSetting): Promise<Uint8Array | null> {
-    return waitWithTimeout<Uint8Array>(REPLY_TIMEOUT_MS, emit => {
-      const unsubscribe = frames.subscribe(({ frame, origin }) => {
-        // Upstream firmware leaves the flags at 0; forks echo the number.
-        const isMatch =
-          frame.flags === 0 ||
-          (frame.flags & SETTING_NUMBER_MASK) === SETTING_NUMBERS[setting];
-
-        if (origin.kind === 'setting' && isMatch) {
-          emit(frame.payload);
-        }
-      });
-
-      sendCommand({ kind: 'getSetting', setting });
-
-      return unsubscribe;
-    });
+  function startPolling(): void {
+    // Every earlier request has had its final reply or its timeout.
+    pendingDeadlineMs = -Infinity;
+    sendCommand({ kind: 'startPolling' });
   }
 
+  /** A late reply would be taken for the answer to the next request. */
   async function stopPolling(): Promise<void> {
     sendCommand({ kind: 'stopPolling' });
 
     for (let drainCount = 0; drainCount < MAX_DRAIN_COUNT; drainCount += 1) {
-      const previousFrameCount = frameCount;
-      await waitForDelay(signal, clock, DRAIN_DELAY_MS);
+      const previousFrameCount = carFrameCount;
+      const pendingMs = pendingDeadlineMs - clock.getMonotonicMs();
+      await waitForDelay(signal, clock, Math.max(DRAIN_DELAY_MS, pendingMs));
+      // Its reply queues behind whatever a congested radio still holds.
+      await readSetting('pollDelay');
 
-      if (frameCount === previousFrameCount) {
+      if (carFrameCount === previousFrameCount) {
         return;
       }
     }
@@ -216,21 +178,22 @@ export function createAdapterClient({
     stMinMs = (decodeStMinMicroseconds(stMinByte) ?? 0) / 1000;
   }
 
-  throwIfAborted(signal);
-  signal.addEventListener(
-    'abort',
-    transport.onNotify(createFrameReassembler(handleFrame))
-  );
-
   return {
     signal,
     sendCommand,
     sendRequest: request => exchangeRequest('sendRequest', request),
     addPollRequest: request => exchangeRequest('addPollRequest', request),
+    startPolling,
     stopPolling,
-    onPolledReply: polledReplies.subscribe,
-    waitForPolledReply: () =>
-      waitWithTimeout(REPLY_TIMEOUT_MS, polledReplies.subscribe),
+    onPolledReply: listener =>
+      onFrame(received => {
+        const reply = toPolledReply(received);
+
+        if (reply) {
+          listener(reply);
+        }
+      }),
+    waitForPolledReply: () => waitForFrame(REPLY_TIMEOUT_MS, toPolledReply),
     readSetting,
     setStMin
   };

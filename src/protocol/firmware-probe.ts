@@ -69,12 +69,11 @@ export async function isTransmissionMisrouted(
   let isMisrouted = false;
 
   if (directReply.kind === 'positive') {
-    client.sendCommand({ kind: 'startPolling' });
+    client.startPolling();
     const polledReply = await client.waitForPolledReply();
 
     isMisrouted =
       polledReply !== null &&
-      !polledReply.isTruncated &&
       parseReply(request, polledReply.payload)?.kind === 'positive' &&
       formatHex(polledReply.payload) !== formatHex(directReply.payload);
   }

@@ -16,9 +16,7 @@ export type RamListUploadResult =
   | UdsFailure;
 
 /** The length of a poll's reply: the response id, then every value. */
-export function getRamListReplyLength(
-  entries: readonly RamListEntry[]
-): number {
+function getRamListReplyLength(entries: readonly RamListEntry[]): number {
   return entries.reduce((length, entry) => length + entry.byteLength, 1);
 }
 

@@ -5,7 +5,7 @@ export const RAM_LIST_SERVICE_ID = 0x3e;
 export const READ_RESPONSE_ID = 0x62;
 export const RAM_LIST_RESPONSE_ID = 0x7e;
 const NEGATIVE_RESPONSE_ID = 0x7f;
-export const RESPONSE_PENDING_CODE = 0x78;
+const RESPONSE_PENDING_CODE = 0x78;
 
 /** The two mode 3E patches, by upload subfunction, in order of preference. */
 export const RAM_LIST_VARIANTS = ['3E02', '3E32'] as const;
@@ -58,6 +58,14 @@ export function parseNegativeCode(
     payload[1] === serviceId
     ? payload[2]
     : null;
+}
+
+/** True for "response pending", after which the real reply follows. */
+export function isResponsePending(payload: Uint8Array): boolean {
+  return (
+    (parseNegativeCode(payload, READ_SERVICE_ID) ??
+      parseNegativeCode(payload, RAM_LIST_SERVICE_ID)) === RESPONSE_PENDING_CODE
+  );
 }
 
 /** Returns null when `payload` does not answer `request`. */

@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getGaugeLabel, LABEL_DELAY_MS } from '../support/gauge-queries';
 import {
   createEnginePids,

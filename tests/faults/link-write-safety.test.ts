@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createPid, createVariable } from '../support/pid-factory';
 import { SIMULATED_ADAPTER, startRuntime } from '../support/start-runtime';
 

@@ -4,7 +4,7 @@ import { startRuntime } from './start-runtime';
 const FIRST_IDENTIFIERS = { engine: 0x5000, transmission: 0x6000 };
 const FIRST_ADDRESS = 0xd0020000;
 
-export function formatHexNumber(value, byteCount) {
+function formatHexNumber(value, byteCount) {
   return value
     .toString(16)
     .toUpperCase()
@@ -55,7 +55,7 @@ export function getCarValue({ controller, identifierHex, byteLength }) {
   return byteLength === 1 ? seed % 251 : seed;
 }
 
-export function encodeRawValue(pid, value) {
+function encodeRawValue(pid, value) {
   const bytes = formatHexNumber(value, pid.byteLength).match(/../g);
 
   return (pid.byteOrder === 'little' ? bytes.reverse() : bytes).join('');

@@ -136,7 +136,7 @@ export function createAdapterLink(options: ConnectionOptions): AdapterLink {
   ): Promise<ConnectionError> {
     throwIfAborted(signal);
 
-    if (!(await requestPermission(transport, signal))) {
+    if (!(await requestPermission(transport))) {
       return { kind: 'permissionDenied' };
     }
 
@@ -168,18 +168,26 @@ export function createAdapterLink(options: ConnectionOptions): AdapterLink {
       linkLossCause: deviceId === adapter.deviceId ? linkLossCause : null
     });
 
-    return new Promise(resolve => {
-      void enqueueRun(async () => {
-        const error = await runUntilError(
+    async function runLink(onConnect: () => void): Promise<void> {
+      let error: ConnectionError = { kind: 'connectFailed' };
+
+      try {
+        error = await runUntilError(
           adapter,
           retriesUntilFound,
           signal,
-          () => resolve(true)
+          onConnect
         );
+      } finally {
+        // This covers an exception too: the link must not stay 'connected'.
+        if (!signal.aborted) {
+          store.setState({ ...IDLE_STATE, status: 'error', error });
+        }
+      }
+    }
 
-        throwIfAborted(signal);
-        store.setState({ ...IDLE_STATE, status: 'error', error });
-      })
+    return new Promise(resolve => {
+      void enqueueRun(() => runLink(() => resolve(true)))
         .catch(ignoreAbortError)
         .finally(() => resolve(false));
     });

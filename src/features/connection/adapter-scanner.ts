@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { ignoreAbortError } from '../../lib/cancellation';
+import { ignoreAbortError, throwIfAborted } from '../../lib/cancellation';
 import type { Clock } from '../../lib/clock';
 import type { Unsubscribe } from '../../lib/subscription';
 import type {
@@ -25,7 +25,7 @@ export interface AdapterScanner {
   stopScan(): void;
 }
 
-function isNews(
+function hasVisibleChange(
   known: DiscoveredAdapter | undefined,
   adapter: DiscoveredAdapter
 ): boolean {
@@ -53,7 +53,7 @@ export function createAdapterScanner(
       ({ deviceId }) => deviceId === adapter.deviceId
     );
 
-    if (isNews(known, adapter)) {
+    if (hasVisibleChange(known, adapter)) {
       store.setState({
         scanError: null,
         discoveredAdapters: known
@@ -89,7 +89,10 @@ export function createAdapterScanner(
 
   /** Scans whenever Bluetooth is on, until `signal` aborts. */
   async function runScan(signal: AbortSignal): Promise<void> {
-    if (!(await requestPermission(transport, signal))) {
+    const isGranted = await requestPermission(transport);
+    throwIfAborted(signal);
+
+    if (!isGranted) {
       const scanError = { kind: 'permissionDenied' } as const;
       store.setState({ isScanning: false, scanError });
 

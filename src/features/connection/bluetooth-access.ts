@@ -1,4 +1,4 @@
-import { throwIfAborted, waitForEvent } from '../../lib/cancellation';
+import { waitForEvent } from '../../lib/cancellation';
 import type {
   AdapterTransport,
   BluetoothState
@@ -20,14 +20,10 @@ export function getBluetoothError(
 }
 
 /** A permission request that fails counts as denied. */
-export async function requestPermission(
-  transport: AdapterTransport,
-  signal: AbortSignal
+export function requestPermission(
+  transport: AdapterTransport
 ): Promise<boolean> {
-  const isGranted = await transport.requestPermission().catch(() => false);
-  throwIfAborted(signal);
-
-  return isGranted;
+  return transport.requestPermission().catch(() => false);
 }
 
 /** Resolves once Bluetooth is on. Until then `onError` says why it is not. */

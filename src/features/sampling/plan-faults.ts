@@ -4,6 +4,13 @@ import type { PollGroup } from './poll-plan.types';
 import { getPidIndexes, type PollTarget } from './poll-targets';
 import type { PidFault } from './sampling.types';
 
+/** A conflict ends when a marker that went unanswered is read. */
+const RECOVERABLE_FAULT_KINDS: readonly PidFault['kind'][] = [
+  'negativeResponse',
+  'noReply',
+  'identifierConflict'
+];
+
 function getFindingFault(pid: Pid, findings: CarFindings): PidFault | null {
   if (pid.mode === '3E') {
     const result = findings.ramList?.result ?? { kind: 'noReply' };
@@ -71,7 +78,6 @@ export function hasUnmonitoredFailure(
 
   return [...faultsByPidIndex].some(
     ([pidIndex, { kind }]) =>
-      (kind === 'negativeResponse' || kind === 'noReply') &&
-      !monitoredIndexes.has(pidIndex)
+      RECOVERABLE_FAULT_KINDS.includes(kind) && !monitoredIndexes.has(pidIndex)
   );
 }

@@ -54,9 +54,16 @@ export async function uploadPollPlan(
   plan: PollPlan,
   findings: CarFindings
 ): Promise<boolean> {
-  const kind = 'setDelay';
-  client.sendCommand({ kind, setting: 'pollDelay', delayMs: plan.delayMs });
-  client.sendCommand({ kind, setting: 'queueDelay', delayMs: QUEUE_DELAY_MS });
+  client.sendCommand({
+    kind: 'setDelay',
+    setting: 'pollDelay',
+    delayMs: plan.delayMs
+  });
+  client.sendCommand({
+    kind: 'setDelay',
+    setting: 'queueDelay',
+    delayMs: QUEUE_DELAY_MS
+  });
 
   const results = await Promise.all(
     CONTROLLERS.map(controller =>

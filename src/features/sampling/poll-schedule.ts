@@ -78,9 +78,12 @@ export function getPollTiming(
     engineLength === 0 && transmissionLength > 0 ? 'transmission' : 'engine';
 
   if (cycleLength === 0) {
-    const delayMs = IDLE_DELAY_MS;
-
-    return { pacingController, delayMs, minRowGapMs: intervalMs, intervalMs };
+    return {
+      pacingController,
+      delayMs: IDLE_DELAY_MS,
+      minRowGapMs: intervalMs,
+      intervalMs
+    };
   }
 
   // A long interval has room for several engine cycles per row, which lets a

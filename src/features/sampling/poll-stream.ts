@@ -119,7 +119,7 @@ export function runPollStream(options: PollStreamOptions): Promise<StreamEnd> {
 
   return waitForEvent<StreamEnd>(client.signal, endStream => {
     publisher.restartRateWindow();
-    client.sendCommand({ kind: 'startPolling' });
+    client.startPolling();
     const stopReplies = client.onPolledReply(handleReply);
     const stopSettings = options.onSettingsChange(() =>
       endStream({ cause: 'planOutdated' })

@@ -1,13 +1,13 @@
 import type { PolledReply } from '../../protocol/adapter-client';
 import {
   getIdentifierKey,
+  isResponsePending,
   parseNegativeCode,
   RAM_LIST_RESPONSE_ID,
   RAM_LIST_SERVICE_ID,
   READ_RESPONSE_ID,
   READ_SERVICE_ID,
-  readIdentifierKey,
-  RESPONSE_PENDING_CODE
+  readIdentifierKey
 } from '../../protocol/uds';
 import type { PollField, PollGroup } from './poll-plan.types';
 
@@ -154,18 +154,16 @@ export function createReplyDecoder(
   const decodeRamList = ramListGroup && createRamListDecoder(ramListGroup);
 
   function decodeNegative(payload: Uint8Array): DecodedReply | null {
-    const readCode = parseNegativeCode(payload, READ_SERVICE_ID);
-    const ramListCode = parseNegativeCode(payload, RAM_LIST_SERVICE_ID);
-
-    if ((readCode ?? ramListCode) === RESPONSE_PENDING_CODE) {
+    if (isResponsePending(payload)) {
       return { kind: 'pending' };
     }
 
-    if (readCode !== null) {
+    if (parseNegativeCode(payload, READ_SERVICE_ID) !== null) {
       return { kind: 'unattributed', candidates: [] };
     }
 
-    return ramListCode !== null && ramListGroup
+    return parseNegativeCode(payload, RAM_LIST_SERVICE_ID) !== null &&
+      ramListGroup
       ? { kind: 'unusable', group: ramListGroup }
       : null;
   }

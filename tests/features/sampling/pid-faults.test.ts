@@ -155,6 +155,25 @@ describe('found by the probe', () => {
     expect(scenario.getFaults()).toEqual({});
   });
 
+  test('a controller that refuses long requests gets shorter ones', async () => {
+    const pids = createTransmissionPids(10);
+    const scenario = await startScenario(pids);
+    const { simulator, clock } = scenario;
+    const { write } = simulator.transport;
+    const fourIdentifierPacketLength = 8 + 1 + 4 * 2;
+    simulator.transport.write = async packet =>
+      packet.length > fourIdentifierPacketLength
+        ? clock.scheduleTimeout(
+            () => simulator.injectNotification('F100E107E9070300 7F2213'),
+            30
+          )
+        : write(packet);
+
+    await scenario.connect();
+
+    expect(scenario.getLatestValues()).toEqual(pids.map(getCarValue));
+  });
+
   test('PIDs beyond the adapter’s 64 requests are reported', async () => {
     const pids = createTransmissionPids(64 * 6 + 1);
     const scenario = await startScenario(pids);
@@ -217,6 +236,38 @@ describe('arising in the stream', () => {
     expect(scenario.getFaults()).toEqual({
       [pids[0].variable]: { kind: 'wrongLength', actualByteLength: 1 }
     });
+  });
+
+  test('a long "response pending" delays a row and loses no value', async () => {
+    const scenario = await startScenario(pids);
+    await scenario.connect();
+
+    scenario.simulator.engine.setResponsePending(3000);
+    await scenario.collectSamples(20);
+    scenario.simulator.engine.setResponsePending(null);
+    const samples = await scenario.collectSamples(6000);
+
+    expect(getLongestGapMs(scenario.samples)).toBeGreaterThan(2900);
+    expect(samples.filter(({ values }) => values.includes(NaN))).toEqual([]);
+    expect(scenario.countPollStarts()).toBe(1);
+  });
+
+  test('a late reply from before a restart is not taken for the probe’s', async () => {
+    const ramPids = createRamPids(4);
+    const scenario = await startScenario(ramPids);
+    const { pidList } = scenario.runtime;
+    await scenario.connect();
+    scenario.simulator.engine.setResponsePending(1000);
+    await scenario.collectSamples(200);
+    scenario.simulator.engine.setResponsePending(null);
+
+    await pidList.movePid(pidList.store.getState().pids[0].id, 3);
+    const samples = await scenario.collectSamples(8000);
+
+    expect(samples.length).toBeGreaterThan(0);
+    for (const sample of samples) {
+      expect(Array.from(sample.values)).toEqual(sample.pids.map(getCarValue));
+    }
   });
 
   test('a single lost reply causes no probe', async () => {

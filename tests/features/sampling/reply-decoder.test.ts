@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createCarFindings } from '../../../src/features/sampling/car-findings';
 import { createPollPlan } from '../../../src/features/sampling/poll-plan';
 import { MARKER_IDENTIFIERS } from '../../../src/features/sampling/poll-targets';

@@ -44,7 +44,11 @@ describe('values', () => {
         ...createEnginePids(9)
       ]
     ],
-    ['500 engine PIDs', createEnginePids(500)]
+    ['500 engine PIDs', createEnginePids(500)],
+    [
+      '400 engine PIDs with priority',
+      createEnginePids(400, index => ({ isPriority: index < 8 }))
+    ]
   ])('every row of %s holds what the car sent', async (_, pids) => {
     const scenario = await connectScenario(pids);
 

@@ -9,8 +9,19 @@ import type { AdapterIdentity, ConnectionState } from '../connection.types';
 import { AdapterRow } from './adapter-row';
 import { ScanPlaceholder } from './scan-placeholder';
 
-/** Adapters share one factory name, so the end of the id tells them apart. */
 const SHOWN_ID_LENGTH = 5;
+
+/** Adapters share one factory name, so the end of the id tells them apart. */
+function describeNearbyAdapter(
+  adapter: DiscoveredAdapter,
+  adapters: readonly DiscoveredAdapter[]
+): string {
+  return adapters.some(
+    other => other !== adapter && other.name === adapter.name
+  )
+    ? `ID …${adapter.deviceId.slice(-SHOWN_ID_LENGTH)}`
+    : 'Tap to connect';
+}
 
 interface AdapterPickerProps {
   state: ConnectionState;
@@ -71,7 +82,7 @@ export function AdapterPicker({
           {otherAdapters.map(adapter =>
             renderRow(
               adapter,
-              `ID …${adapter.deviceId.slice(-SHOWN_ID_LENGTH)}`
+              describeNearbyAdapter(adapter, discoveredAdapters)
             )
           )}
         </Section>

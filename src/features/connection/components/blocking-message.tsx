@@ -66,7 +66,7 @@ export function BlockingMessage({
           icon={BluetoothOffIcon}
           iconTone="warning"
           title="Bluetooth is off"
-          description="Turn it on and Boostscope will carry on by itself."
+          description="Turn it on to reach your adapter."
         />
       );
     case 'bluetoothUnsupported':

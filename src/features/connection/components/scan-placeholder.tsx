@@ -65,7 +65,7 @@ export function ScanPlaceholder({
           icon={BluetoothSearchingIcon}
           iconTone="accentText"
           title="Looking for your adapter"
-          description="Plug it into the OBD port and turn the ignition on."
+          description="Plug it into the OBD port under the dashboard, then turn the ignition on."
         />
       );
   }

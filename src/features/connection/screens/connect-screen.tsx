@@ -37,7 +37,7 @@ export function ConnectScreen({
       return <Button label={label} variant="secondary" onPress={disconnect} />;
     }
 
-    return isBlockingError(state.error) ? null : (
+    return state.isScanning || isBlockingError(state.error) ? null : (
       <Button label="Scan again" variant="secondary" onPress={startScan} />
     );
   }
