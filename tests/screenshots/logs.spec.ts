@@ -78,6 +78,7 @@ test('deleting a log by swiping', async ({ preview, page }) => {
 
   await preview.pressButton('Delete');
   await expect(row).toBeHidden();
+  await expect(page.getByRole('heading', { name: 'Logs' })).toBeVisible();
   await preview.captureScreen('logs-deleted');
 });
 

@@ -1,16 +1,5 @@
 import type { LogColumns } from '../logs/log.types';
 
-/*
- * Entry points:
- *   analyze-log.ts    analyzeLog(columns, roleOverrides, units): Promise<LogAnalysis>
- *   compare-pulls.ts  comparePulls(baseline, candidate, units, extraChannelNames?): Promise<PullComparison>
- *                     getCommonChannelNames(baselineChannels, candidateChannels): string[]
- *   channel-roles.ts  assignRoles(channels, roleOverrides): RoleAssignments
- *                     getDefaultChannelIndexes(channels, roles): number[]
- *   channel-targets.ts  findTargetIndex(channels, channelIndex): number | null
- *   pull-format.ts    formatGear(gear): "3rd"
- */
-
 export const CHANNEL_ROLES = [
   'engineSpeed',
   'pedal',

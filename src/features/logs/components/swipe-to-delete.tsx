@@ -1,5 +1,5 @@
 import TrashIcon from 'lucide-react-native/icons/trash';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native-css/components';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -21,8 +21,8 @@ interface SwipeToDeleteProps {
   isEnabled: boolean;
   /** Must ask before it deletes. */
   onDelete: () => void;
-  /** Must be opaque, to cover the hint. */
-  children: ReactNode;
+  /** Renders an opaque row, which must not take a press during a swipe. */
+  children: (isSwiping: boolean) => ReactNode;
 }
 
 /** The row springs back on release, so a recycled row is never left open. */
@@ -31,6 +31,7 @@ export function SwipeToDelete({
   onDelete,
   children
 }: SwipeToDeleteProps): ReactElement {
+  const [isSwiping, setIsSwiping] = useState(false);
   const offsetX = useSharedValue(0);
   const rowStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offsetX.get() }]
@@ -45,9 +46,12 @@ export function SwipeToDelete({
     .enabled(isEnabled)
     .activeOffsetX(-ACTIVATION_DISTANCE)
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => scheduleOnRN(setIsSwiping, true))
     .onUpdate(event => offsetX.set(clamp(event.translationX, -MAX_DISTANCE, 0)))
     .onEnd((event, isSuccessful) => {
-      offsetX.set(withSpring(0, SETTLE_SPRING));
+      offsetX.set(
+        withSpring(0, SETTLE_SPRING, () => scheduleOnRN(setIsSwiping, false))
+      );
 
       if (isSuccessful && event.translationX <= -TRIGGER_DISTANCE) {
         scheduleOnRN(handleSwipe);
@@ -64,7 +68,7 @@ export function SwipeToDelete({
         <Icon icon={TrashIcon} tone="onFill" />
       </View>
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <Animated.View style={rowStyle}>{children}</Animated.View>
+        <Animated.View style={rowStyle}>{children(isSwiping)}</Animated.View>
       </GestureDetector>
     </View>
   );

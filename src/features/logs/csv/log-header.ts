@@ -24,6 +24,8 @@ const SIMOS_TOOLS_PATTERN = /^simos ?tools \[(?:[^:]*:[^:]*:(.+)|.*)\]$/i;
 type ChannelLabel = Pick<Channel, 'name' | 'unit'>;
 
 export interface LogHeader extends CsvHeader {
+  /** The number of cells up to the last one with a name. */
+  namedCellCount: number;
   timeCellIndex: number;
   /** Null when the header names no unit, which means seconds. */
   timeUnitMs: number | null;
@@ -143,6 +145,7 @@ export function parseLogHeader(head: string): LogHeader {
 
   return {
     ...header,
+    namedCellCount: cells.map(Boolean).lastIndexOf(true) + 1,
     timeCellIndex,
     timeUnitMs: parseTimeUnitMs(cells[timeCellIndex]),
     channels: channelCellIndexes.map(index => parseChannelLabel(cells[index])),

@@ -31,7 +31,7 @@ export async function readLogBody(
   header: LogHeader,
   append: AppendChannelValues
 ): Promise<LogBody> {
-  const { channels, channelCellIndexes, bodyOffset, delimiter } = header;
+  const { channels, bodyOffset, delimiter } = header;
   const { isFiller, parseRow, textCells } = createRowParser(header);
   const createColumns = (): Float64Array[] =>
     channels.map(() => new Float64Array(CHUNK_ROW_COUNT));
@@ -68,7 +68,7 @@ export async function readLogBody(
         }
 
         // A logger that was killed can stop in the middle of a number.
-        if (isUnterminated && cells.length <= Math.max(...channelCellIndexes)) {
+        if (isUnterminated && cells.length < header.namedCellCount) {
           isLastRowCut = true;
           continue;
         }

@@ -34,7 +34,6 @@ export function createRowParser(header: LogHeader): RowParser {
   const { cells: headerCells, channelCellIndexes, timeCellIndex } = header;
   const parseNumber = createCsvNumberParser();
   const parseTime = createTimeParser(header.timeUnitMs ?? 1000, parseNumber);
-  const namedCellCount = headerCells.map(Boolean).lastIndexOf(true) + 1;
   const textCells = new Map<number, TextCell>();
   let hasDecimalPoint = false;
 
@@ -64,7 +63,7 @@ export function createRowParser(header: LogHeader): RowParser {
         ? cells.every(cell => parseDecimal(cell) === null)
         : cells.every((cell, index) => cell.trim() === headerCells[index]),
     parseRow(cells, lineNumber, columns, rowIndex) {
-      if (!cells.slice(namedCellCount).every(isBlank)) {
+      if (!cells.slice(header.namedCellCount).every(isBlank)) {
         throw new UserError(
           `Line ${lineNumber} has more values than the header has columns. Check its separators and decimal marks.`
         );

@@ -7,8 +7,8 @@ import { getLogTitle } from '../log-format';
 import type { LogSummary } from '../log.types';
 import { useLogRepository } from '../logs.context';
 
-/** Asks, deletes and reports. The function resolves to true once the log is gone. */
-export function useLogDeletion(): (summary: LogSummary) => Promise<boolean> {
+/** Returns a function that asks, deletes the log and reports the result. */
+export function useLogDeletion(): (summary: LogSummary) => Promise<void> {
   const repository = useLogRepository();
   const requestConfirmation = useConfirmation();
   const showSnackbar = useSnackbar();
@@ -24,18 +24,14 @@ export function useLogDeletion(): (summary: LogSummary) => Promise<boolean> {
       });
 
       if (!isConfirmed) {
-        return false;
+        return;
       }
 
       try {
         await repository.deleteSession(summary.id);
         showSnackbar({ message: 'Log deleted' });
-
-        return true;
       } catch (error) {
         reportError('The log was not deleted', error);
-
-        return false;
       }
     },
     [reportError, repository, requestConfirmation, showSnackbar]

@@ -1,4 +1,4 @@
-import { and, eq, inArray, lt } from 'drizzle-orm';
+import { and, eq, inArray, lt, type SQL } from 'drizzle-orm';
 import type { QueryBuilder } from '../../../db/database';
 import { logBatchesTable, logChunksTable } from '../../../db/schema/logs';
 import type { LogRow } from '../log.types';
@@ -69,6 +69,18 @@ export async function insertChunks(
     .values(chunks.map(chunk => ({ sessionId, ...chunk })));
 }
 
+function selectChunks(
+  db: QueryBuilder,
+  sessionId: string,
+  conditions: SQL[]
+): Promise<Chunk[]> {
+  return db
+    .select()
+    .from(logChunksTable)
+    .where(and(eq(logChunksTable.sessionId, sessionId), ...conditions))
+    .orderBy(logChunksTable.columnIndex, logChunksTable.firstRowIndex);
+}
+
 /** Selects the chunks of one column that start before `endRowIndex`, in order. */
 export function selectColumnChunks(
   db: QueryBuilder,
@@ -76,17 +88,10 @@ export function selectColumnChunks(
   columnIndex: number,
   endRowIndex: number
 ): Promise<Chunk[]> {
-  return db
-    .select()
-    .from(logChunksTable)
-    .where(
-      and(
-        eq(logChunksTable.sessionId, sessionId),
-        eq(logChunksTable.columnIndex, columnIndex),
-        lt(logChunksTable.firstRowIndex, endRowIndex)
-      )
-    )
-    .orderBy(logChunksTable.firstRowIndex);
+  return selectChunks(db, sessionId, [
+    eq(logChunksTable.columnIndex, columnIndex),
+    lt(logChunksTable.firstRowIndex, endRowIndex)
+  ]);
 }
 
 /** Selects each channel's chunk that starts at `firstRowIndex`, in order. */
@@ -102,17 +107,10 @@ export function selectChannelChunks(
     (_, channelIndex) => FIRST_CHANNEL_COLUMN_INDEX + channelIndex
   );
 
-  return db
-    .select()
-    .from(logChunksTable)
-    .where(
-      and(
-        eq(logChunksTable.sessionId, sessionId),
-        inArray(logChunksTable.columnIndex, columnIndexes),
-        eq(logChunksTable.firstRowIndex, firstRowIndex)
-      )
-    )
-    .orderBy(logChunksTable.columnIndex);
+  return selectChunks(db, sessionId, [
+    inArray(logChunksTable.columnIndex, columnIndexes),
+    eq(logChunksTable.firstRowIndex, firstRowIndex)
+  ]);
 }
 
 export async function selectBatches(

@@ -243,6 +243,14 @@ describe('a Simos Tools log', () => {
     expect(notices).toEqual([expect.stringContaining('time was rebuilt')]);
   });
 
+  test('that stops in its last value loses that row', async () => {
+    expect(
+      await logs.importText(
+        'Time,A (),SimosTools [R2:x:y.bin]\n0,101.5,0\n0.04,10'
+      )
+    ).toMatchObject({ values: [[101.5]] });
+  });
+
   test('keeps the transmission channels that follow that cell', async () => {
     expect(
       await logs.importText(

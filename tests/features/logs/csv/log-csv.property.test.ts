@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createMemoryInputFile } from '../../../../dev/memory-input-file';
 import { UserError } from '../../../../src/lib/errors';
 import { createLogChannel, openTestLogs } from '../../../support/log-factory';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildTimeAxis } from '../../../../src/features/logs/csv/time-axis';
 
 /** Rounds as a 32-bit float of seconds does after 26 days. */
