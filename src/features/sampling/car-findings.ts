@@ -62,11 +62,7 @@ export function invalidateFindings(
 ): void {
   for (const controller of CONTROLLERS) {
     // Probing a controller that is still silent would only cost timeouts.
-    if (
-      !findings.controllers[controller].isSilent ||
-      health.recoveredControllers.has(controller) ||
-      health.need === 'periodic'
-    ) {
+    if (!health.silentControllers.includes(controller)) {
       clearFailedResults(findings.controllers[controller]);
     }
   }

@@ -1,4 +1,4 @@
-import type { Controller } from '../../protocol/controller';
+import { CONTROLLERS, type Controller } from '../../protocol/controller';
 import type { GroupReading } from './group-reading';
 import type { PollField, PollGroup, PollPlan } from './poll-plan.types';
 import { getPidIndexes } from './poll-targets';
@@ -17,8 +17,8 @@ export interface StreamHealth {
   need: ReprobeNeed;
   /** The verified groups with fields that have stopped giving a value. */
   failingGroups: readonly FailingGroup[];
-  /** The controllers that may have answered a request that failed its probe. */
-  recoveredControllers: ReadonlySet<Controller>;
+  /** The controllers that have answered neither the probe nor a poll since. */
+  silentControllers: readonly Controller[];
 }
 
 export interface HealthMonitor {
@@ -112,6 +112,13 @@ export function createHealthMonitor(
     return faults;
   }
 
+  function isStillSilent(controller: Controller): boolean {
+    return (
+      !recoveredControllers.has(controller) &&
+      plan.cycles[controller].flat().some(group => group.role === 'silent')
+    );
+  }
+
   function checkHealth(timestampMs: number): StreamHealth {
     const failingGroups = findFailingGroups(assembler.readings, timestampMs);
     const need = getNeed(failingGroups);
@@ -121,7 +128,7 @@ export function createHealthMonitor(
       faultsByPidIndex: findFaults(failingGroups),
       need,
       failingGroups,
-      recoveredControllers
+      silentControllers: CONTROLLERS.filter(isStillSilent)
     };
   }
 

@@ -83,6 +83,26 @@ describe('found by the probe', () => {
     );
   });
 
+  test('a periodic probe does not wait for a silent transmission', async () => {
+    const enginePids = createEnginePids(5);
+    const scenario = await startScenario([
+      ...enginePids,
+      ...createTransmissionPids(2)
+    ]);
+    scenario.simulator.transmission.setSilent(true);
+    enginePids
+      .slice(1)
+      .forEach(pid =>
+        scenario.simulator.engine.refuseIdentifier(pid.identifierHex)
+      );
+    await scenario.connect();
+
+    const samples = await scenario.collectSamples(15_000);
+
+    expect(scenario.countPollStarts()).toBe(2);
+    expect(getLongestGapMs(samples)).toBeLessThan(600);
+  });
+
   test('a 3-byte identifier is sent as typed and alone', async () => {
     const pids = createEnginePids(3, index =>
       index === 1 ? { identifierHex: '500000' } : {}
