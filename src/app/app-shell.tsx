@@ -6,13 +6,12 @@ import {
   type Theme
 } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { ConfirmationProvider } from '../components/ui/confirmation';
 import { OverlayHost } from '../components/ui/overlay';
 import { SnackbarProvider } from '../components/ui/snackbar';
 import { useWarningHaptics } from '../features/dashboard/hooks/use-warning-haptics';
 import { usePreference } from '../features/preferences/preferences.context';
-import { useServices } from '../platform/services.context';
 import { PALETTES, type ColorScheme } from '../theme/palette';
 import { ThemeProvider, useSystemColorScheme } from '../theme/theme-provider';
 import { RootNavigator } from './root-navigator';
@@ -37,14 +36,12 @@ const NAVIGATION_THEMES = {
 
 /** The theme, the navigators and the layers that float above them. */
 export function AppShell({ children }: { children: ReactNode }): ReactElement {
-  const { display } = useServices();
   const themePreference = usePreference('theme');
   const systemColorScheme = useSystemColorScheme();
   const colorScheme =
     themePreference === 'system' ? systemColorScheme : themePreference;
 
   useWarningHaptics();
-  useEffect(() => void display.lockOrientation('portrait'), [display]);
 
   return (
     <ThemeProvider colorScheme={colorScheme}>

@@ -9,6 +9,7 @@ import { LogsScreen } from '../features/logs/screens/logs-screen';
 import { PidListScreen } from '../features/pids/screens/pid-list-screen';
 import { SettingsScreen } from '../features/settings/screens/settings-screen';
 import type { TabParamList } from '../navigation/routes';
+import { useOrientation } from '../platform/use-orientation';
 import { ScreenErrorBoundary } from './screen-error-boundary';
 import { TabBar } from './tab-bar';
 
@@ -26,6 +27,8 @@ function TabScreenLayout({ children }: { children: ReactNode }): ReactElement {
 }
 
 export function TabNavigator(): ReactElement {
+  useOrientation('portrait');
+
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
