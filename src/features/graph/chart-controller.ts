@@ -68,6 +68,11 @@ export function createChartController(xAxis: ChartXAxis): ChartController {
       setView(clampViewport(viewport, xAxis), cursorX),
     resetZoom: () => setView(domain),
     zoom(scale, anchorFraction) {
+      // Two touches at one position report a scale of 0, and then NaN.
+      if (!(scale > 0 && Number.isFinite(scale))) {
+        return;
+      }
+
       const { viewport, cursorX } = store.getState();
       const anchor =
         anchorFraction ?? getFraction(clampValue(cursorX, viewport), viewport);

@@ -26,9 +26,12 @@ import { createRoundTicks, type Tick } from './ticks';
  */
 const MAX_COLUMN_COUNT = 450;
 const Y_PADDING_FRACTION = 0.1;
-const MAX_Y_STEP_COUNT = 5;
-/** The width that one x axis label needs, in multiples of the font size. */
-const X_LABEL_WIDTH_RATIO = 4.6;
+/** Less than the padding, so that no label touches the readout above. */
+const Y_TICK_PADDING_FRACTION = 0.04;
+const MAX_Y_STEP_COUNT = 6;
+// The space that one axis label needs, in multiples of the font size.
+const X_LABEL_WIDTH_RATIO = 4.2;
+const Y_LABEL_HEIGHT_RATIO = 1.5;
 
 export interface PositionedTick extends Tick {
   position: number;
@@ -79,10 +82,8 @@ function projectLane(
 
   // Without a minimum span a constant channel would have no scale.
   const resolution = 10 ** -lane.decimalPlaces;
-  const yDomain = padInterval(
-    widenInterval(extent, 2 * resolution),
-    Y_PADDING_FRACTION
-  );
+  const valueRange = widenInterval(extent, 2 * resolution);
+  const yDomain = padInterval(valueRange, Y_PADDING_FRACTION);
 
   // `projectX` and `projectY`, inlined: this loop runs for every point.
   const xScale = layout.plotWidth / getSpan(viewport);
@@ -95,12 +96,16 @@ function projectLane(
     }
   }
 
-  const yTicks = createRoundTicks(yDomain, MAX_Y_STEP_COUNT, resolution).map(
-    tick => ({
-      ...tick,
-      position: projectY(tick.value, yDomain, laneLayout)
-    })
-  );
+  const maxYStepCount =
+    laneLayout.plotHeight / (layout.axisFontSize * Y_LABEL_HEIGHT_RATIO);
+  const yTicks = createRoundTicks(
+    padInterval(valueRange, Y_TICK_PADDING_FRACTION),
+    Math.min(maxYStepCount, MAX_Y_STEP_COUNT),
+    resolution
+  ).map(tick => ({
+    ...tick,
+    position: projectY(tick.value, yDomain, laneLayout)
+  }));
 
   return { yDomain, yTicks, seriesPolylines };
 }

@@ -18,7 +18,7 @@ const LANE_MARGIN = 6;
 /** From this width, at a font scale of 1, a readout row holds four series. */
 const WIDE_READOUT_WIDTH = 560;
 /** Bounds of a plot's height, as fractions of the preferred height. */
-const PLOT_HEIGHT_FRACTIONS: Interval = { min: 0.15, max: 0.9 };
+const PLOT_HEIGHT_FRACTIONS: Interval = { min: 0.2, max: 0.9 };
 
 export interface ChartSize {
   width: number;

@@ -7,6 +7,8 @@ export interface Tick {
 }
 
 const STEP_MANTISSAS = [1, 2, 5, 10];
+/** Rounding widens a step 2.5 times at most, so 5 steps leave two ticks. */
+const TWO_TICK_STEP_COUNT = 5;
 /** Absorbs floating-point error, as a fraction of one step. */
 const STEP_TOLERANCE = 1e-9;
 
@@ -36,14 +38,10 @@ export function listMultiples(interval: Interval, step: number): number[] {
   );
 }
 
-/**
- * Returns round ticks that divide `interval` into at most `maxStepCount` steps
- * of at least `minStep`. From a `maxStepCount` of 5 there are two or more.
- */
-export function createRoundTicks(
+function createTicks(
   interval: Interval,
   maxStepCount: number,
-  minStep = 0
+  minStep: number
 ): Tick[] {
   const step = getRoundStep(
     Math.max(getSpan(interval) / maxStepCount, minStep)
@@ -54,4 +52,23 @@ export function createRoundTicks(
     value,
     label: formatReading(value, decimalPlaces)
   }));
+}
+
+/**
+ * Returns round ticks that divide `interval` into at most `maxStepCount` steps
+ * of at least `minStep`. A scale needs two ticks, so where that leaves fewer,
+ * returns the outer two of a finer step.
+ */
+export function createRoundTicks(
+  interval: Interval,
+  maxStepCount: number,
+  minStep = 0
+): Tick[] {
+  const ticks = createTicks(interval, maxStepCount, minStep);
+
+  return ticks.length >= 2
+    ? ticks
+    : createTicks(interval, TWO_TICK_STEP_COUNT, minStep).filter(
+        (_, index, { length }) => index === 0 || index === length - 1
+      );
 }

@@ -38,6 +38,12 @@ test('stops zooming out at the domain', () => {
   expect(getViewport()).toEqual({ min: 0, max: 10_000 });
 });
 
+test.each([0, NaN, Infinity])('ignores a scale of %d', scale => {
+  controller.zoom(scale, 0.5);
+
+  expect(getViewport()).toEqual({ min: 0, max: 10_000 });
+});
+
 test('keeps the span when a pan reaches the end of the domain', () => {
   controller.showInterval({ min: 6000, max: 8000 });
   controller.pan(5);

@@ -1,8 +1,10 @@
 import * as fc from 'fast-check';
 import { createRoundTicks } from '../../../src/features/graph/ticks';
 
-function getLabels(min, max, minStep = 0) {
-  return createRoundTicks({ min, max }, 5, minStep).map(tick => tick.label);
+function getLabels(min, max, minStep = 0, maxStepCount = 5) {
+  return createRoundTicks({ min, max }, maxStepCount, minStep).map(
+    tick => tick.label
+  );
 }
 
 test.each([
@@ -23,8 +25,9 @@ test('gives two to six distinct labels for any interval', () => {
     fc.property(
       fc.double({ min: -1e7, max: 1e7, noNaN: true }),
       fc.double({ min: 1e-3, max: 1e7, noNaN: true }),
-      (min, span) => {
-        const labels = getLabels(min, min + span);
+      fc.integer({ min: 1, max: 5 }),
+      (min, span, maxStepCount) => {
+        const labels = getLabels(min, min + span, 0, maxStepCount);
 
         expect(labels.length).toBeGreaterThanOrEqual(2);
         expect(labels.length).toBeLessThanOrEqual(6);

@@ -1,13 +1,13 @@
-import { Canvas, useFont } from '@shopify/react-native-skia';
+import { Canvas } from '@shopify/react-native-skia';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { FONT_ASSETS, FONT_FAMILIES } from '../../../theme/fonts';
 import { usePalette } from '../../../theme/theme-provider';
 import type { ChartController } from '../chart-controller';
 import { computeChartFrame } from '../chart-frame';
 import type { ChartLayout } from '../chart-layout';
 import type { ChartModel } from '../chart.types';
+import { useAxisFont } from '../hooks/use-axis-font';
 import { useChartView } from '../hooks/use-chart-view';
 import { usePlotGesture } from '../hooks/use-plot-gesture';
 import { containsValue } from '../interval';
@@ -41,7 +41,7 @@ function PlotLayers({
   layout
 }: ChartPlotProps): ReactElement {
   const palette = usePalette();
-  const font = useFont(FONT_ASSETS[FONT_FAMILIES.regular], layout.axisFontSize);
+  const font = useAxisFont(layout.axisFontSize);
   const view = useChartView(controller);
   const { viewport, cursorX } = view;
   const { lanes } = model;

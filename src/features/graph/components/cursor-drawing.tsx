@@ -44,8 +44,7 @@ export function CursorDrawing({
         y: projectY(readTraceValue(trace, cursorX), yDomain, laneLayout),
         color: getSeriesColor(appearance, palette)
       }))
-      .filter(({ y }) => !Number.isNaN(y))
-      .reverse();
+      .filter(({ y }) => !Number.isNaN(y));
 
     return (
       <Group key={lane.key}>

@@ -1,4 +1,11 @@
-import { Group, Rect, Text, type SkFont } from '@shopify/react-native-skia';
+import {
+  Group,
+  Path,
+  Rect,
+  Skia,
+  Text,
+  type SkFont
+} from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import type { Palette } from '../../../theme/palette';
 import type { ChartFrame, PositionedTick } from '../chart-frame';
@@ -79,6 +86,29 @@ function XAxis({ ticks, layout, palette, font }: AxisProps): ReactElement[] {
   });
 }
 
+/** One path of height 1, stretched over each lane: there can be hundreds of bands. */
+function Bands({
+  bands,
+  layout,
+  palette
+}: DrawingProps & Pick<ChartFrame, 'bands'>): ReactElement[] {
+  const builder = Skia.PathBuilder.Make();
+  bands.forEach(({ min, max }) =>
+    builder.addRect({ x: min, y: 0, width: max - min, height: 1 })
+  );
+  const path = builder.detach();
+
+  return layout.lanes.map(({ plotTop, plotHeight }, laneIndex) => (
+    <Path
+      key={laneIndex}
+      path={path}
+      transform={[{ translateY: plotTop }, { scaleY: plotHeight }]}
+      color={palette.mutedForeground}
+      opacity={BAND_OPACITY}
+    />
+  ));
+}
+
 interface FrameDrawingProps extends DrawingProps {
   lanes: readonly ChartLane[];
   frame: ChartFrame;
@@ -90,35 +120,22 @@ export function FrameDrawing({
   frame,
   ...props
 }: FrameDrawingProps): ReactElement {
-  const { layout, palette } = props;
+  const { palette } = props;
 
   return (
     <Group>
+      <Bands bands={frame.bands} {...props} />
       {lanes.map((lane, laneIndex) => (
         <Group key={lane.key}>
-          {frame.bands.map((band, index) => (
-            <Rect
+          <YAxis ticks={frame.lanes[laneIndex].yTicks} {...props} />
+          {lane.series.map(({ appearance }, index) => (
+            <SeriesLine
               key={index}
-              x={band.min}
-              y={layout.lanes[laneIndex].plotTop}
-              width={band.max - band.min}
-              height={layout.lanes[laneIndex].plotHeight}
-              color={palette.mutedForeground}
-              opacity={BAND_OPACITY}
+              polylines={frame.lanes[laneIndex].seriesPolylines[index]}
+              color={getSeriesColor(appearance, palette)}
+              isDashed={appearance === 'target'}
             />
           ))}
-          <YAxis ticks={frame.lanes[laneIndex].yTicks} {...props} />
-          {lane.series
-            .map(({ appearance }, index) => (
-              <SeriesLine
-                key={index}
-                polylines={frame.lanes[laneIndex].seriesPolylines[index]}
-                color={getSeriesColor(appearance, palette)}
-                isDashed={appearance === 'target'}
-              />
-            ))
-            // The first series is drawn last, on top.
-            .reverse()}
         </Group>
       ))}
       <XAxis ticks={frame.xTicks} {...props} />

@@ -77,9 +77,11 @@ export function LaneReadout({
               style={lane.title === null && { flex: 1 }}
             >
               <SeriesMarker appearance={appearance} />
-              <Text {...TEXT_PROPS} tone="mutedForeground" className="shrink">
-                {label}
-              </Text>
+              {label !== '' && (
+                <Text {...TEXT_PROPS} tone="mutedForeground" className="shrink">
+                  {label}
+                </Text>
+              )}
               <Text
                 {...TEXT_PROPS}
                 weight="semiBold"

@@ -1,7 +1,9 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native-css/components';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { Text } from '../../../components/ui/text';
 import type { ChartController } from '../chart-controller';
+import { MAX_CHART_FONT_SCALE } from '../chart-layout';
 import type { ChartXAxis } from '../chart.types';
 import { createHorizontalPan } from '../horizontal-pan';
 import { getSpan, type Interval } from '../interval';
@@ -43,7 +45,7 @@ export function ViewportScrollbar({
     >
       <GestureDetector gesture={gesture}>
         <View collapsable={false} className="h-11 justify-center">
-          {isZoomed && (
+          {isZoomed ? (
             <View className="h-1.5 flex-row rounded-full bg-muted">
               <View style={{ flexGrow: viewport.min - domain.min }} />
               <View
@@ -52,6 +54,17 @@ export function ViewportScrollbar({
               />
               <View style={{ flexGrow: domain.max - viewport.max }} />
             </View>
+          ) : (
+            <Text
+              variant="caption"
+              weight="regular"
+              tone="mutedForeground"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
+              className="text-right"
+            >
+              Pinch to zoom
+            </Text>
           )}
         </View>
       </GestureDetector>

@@ -6,9 +6,9 @@ import type { ChartController, ChartView } from '../chart-controller';
  * React batch the changes of a gesture when events outpace rendering.
  */
 export function useChartView({ store }: ChartController): ChartView {
-  const [, setRenderedView] = useState<ChartView>();
+  const [latest, setLatest] = useState({ store, view: store.getState() });
 
-  useEffect(() => store.subscribe(view => setRenderedView(view)), [store]);
+  useEffect(() => store.subscribe(view => setLatest({ store, view })), [store]);
 
-  return store.getState();
+  return latest.store === store ? latest.view : store.getState();
 }

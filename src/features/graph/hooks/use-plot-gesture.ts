@@ -13,6 +13,8 @@ import { createHorizontalPan } from '../horizontal-pan';
 /** The cursor plays one haptic per this many points of travel. */
 const HAPTIC_SPACING = 14;
 const MAX_TAP_DISTANCE = 10;
+/** Two quick taps further apart than this only move the cursor. */
+const MAX_DOUBLE_TAP_DISTANCE = 32;
 
 function scrubCursor(
   controller: ChartController,
@@ -52,6 +54,7 @@ function createPlotGesture(
     .runOnJS(true)
     .withTestId('chart-double-tap')
     .numberOfTaps(2)
+    .maxDistance(MAX_DOUBLE_TAP_DISTANCE)
     .onStart(() => controller.resetZoom());
   const pinch = Gesture.Pinch()
     .runOnJS(true)
