@@ -30,24 +30,26 @@ async function loadTrace(
   });
 }
 
-/** The lane takes the display unit and the decimals of its first channel. */
+/** The lane takes its first channel's display unit, and the finest decimals. */
 async function loadLane(
   columns: LogColumns,
   group: LaneGroup,
   firstColorIndex: number,
   units: UnitSystem
 ): Promise<ChartLane> {
-  const firstChannel = columns.channels[group.channelIndexes[0]];
-  const laneConversion = getDisplayConversion(firstChannel, units);
+  const channelIndexes = listGroupIndexes(group);
+  const channels = channelIndexes.map(index => columns.channels[index]);
+  const laneConversion = getDisplayConversion(channels[0], units);
+  const conversions = channels.map(
+    ({ unit }) => findConversion(unit, laneConversion.unit) ?? laneConversion
+  );
 
   async function loadSeries(
     channelIndex: number,
     seriesIndex: number
   ): Promise<ChartSeries> {
-    const { name, unit } = columns.channels[channelIndex];
+    const { name } = channels[seriesIndex];
     const isTarget = channelIndex === group.targetIndex;
-    const conversion =
-      findConversion(unit, laneConversion.unit) ?? laneConversion;
 
     return {
       name,
@@ -55,7 +57,7 @@ async function loadLane(
       appearance: isTarget
         ? 'target'
         : { colorIndex: firstColorIndex + seriesIndex },
-      trace: await loadTrace(columns, channelIndex, conversion)
+      trace: await loadTrace(columns, channelIndex, conversions[seriesIndex])
     };
   }
 
@@ -63,11 +65,12 @@ async function loadLane(
     key: group.channelIndexes.join(),
     title: null,
     unit: laneConversion.unit,
-    decimalPlaces: convertDecimalPlaces(
-      getDecimalPlaces(firstChannel),
-      laneConversion
+    decimalPlaces: Math.max(
+      ...channels.map((channel, index) =>
+        convertDecimalPlaces(getDecimalPlaces(channel), conversions[index])
+      )
     ),
-    series: await Promise.all(listGroupIndexes(group).map(loadSeries))
+    series: await Promise.all(channelIndexes.map(loadSeries))
   };
 }
 

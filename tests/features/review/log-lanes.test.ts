@@ -33,6 +33,13 @@ test('converts a lane to the display unit and adjusts its decimals', async () =>
   ]);
 });
 
+test('shows the decimals of its finest channel', async () => {
+  const columns = createColumns({ decimalPlaces: 0 });
+  const [lane] = await loadLogLanes(columns, [BOOST_GROUP], 'metric');
+
+  expect(lane.decimalPlaces).toBe(2);
+});
+
 test('keeps a fixed unit', async () => {
   const columns = createColumns({ isUnitFixed: true });
   const [lane] = await loadLogLanes(columns, [BOOST_GROUP], 'imperial');

@@ -20,7 +20,7 @@ export function FactLine({
       <View className="pt-0.5">
         <Icon icon={icon} tone={tone} size={14} />
       </View>
-      <Text variant="label" tone={tone} className="flex-1">
+      <Text variant="label" tone={tone} className="min-w-0 flex-1">
         {text}
       </Text>
     </View>

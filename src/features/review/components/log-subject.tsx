@@ -50,7 +50,7 @@ export function LogSubject({
         className="min-h-11"
       >
         <View className="flex-row items-center gap-2">
-          <Text variant="headline" className="shrink">
+          <Text variant="headline" numberOfLines={2} className="min-w-0 shrink">
             {title}
           </Text>
           <Icon icon={PencilIcon} tone="mutedForeground" size={15} />
@@ -81,7 +81,7 @@ export function LogSubject({
           icon={CircleDotIcon}
           tone="danger"
           title="Still recording"
-          description={`The graph shows the first ${formatCount(columns.timesMs.length, 'row')}.`}
+          description={`${formatCount(columns.timesMs.length, 'row')} on the graph so far`}
           action={
             <Button
               label="Update"

@@ -8,22 +8,18 @@ import { IconButton } from '../../../components/ui/icon-button';
 import { Screen } from '../../../components/ui/screen';
 import { ScreenHeader } from '../../../components/ui/screen-header';
 import type { Finding, Pull } from '../../analysis/analysis.types';
-import { LogLabelSheet } from '../../logs/components/log-label-sheet';
 import { useLogExport } from '../../logs/hooks/use-log-export';
 import type { LogSummary } from '../../logs/log.types';
 import { useChartSpace } from '../hooks/use-chart-space';
 import { useLogReview } from '../hooks/use-log-review';
 import type { OpenedLog } from '../open-log';
 import { getPullViewport } from '../pull-viewport';
-import { ChannelSheet } from './channel-sheet';
 import { FindingsSection } from './findings-section';
 import { LogChart } from './log-chart';
+import { LogSheets, type LogSheetName } from './log-sheets';
 import { LogSubject } from './log-subject';
 import { PullChips } from './pull-chips';
 import { ResultView } from './result-view';
-import { RoleSheet } from './role-sheet';
-
-type SheetName = 'channels' | 'roles' | 'label';
 
 interface LogViewProps {
   log: OpenedLog;
@@ -48,8 +44,7 @@ export function LogView({
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const chartTopRef = useRef(0);
-  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [openSheet, setOpenSheet] = useState<LogSheetName | null>(null);
   const openChannels = (): void => setOpenSheet('channels');
 
   function showFinding(pull: Pull, finding: Finding): void {
@@ -99,7 +94,7 @@ export function LogView({
           }}
           className="mb-2 gap-2"
         >
-          {!isLandscape && chips}
+          {!isLandscape && <View className="-mx-4">{chips}</View>}
           <LogChart review={review} onOpenChannels={openChannels} />
         </View>
         {isLandscape && subject}
@@ -119,27 +114,12 @@ export function LogView({
           )}
         </ResultView>
       </ScrollView>
-      <ChannelSheet
-        title="PIDs on the graph"
-        isOpen={openSheet === 'channels'}
-        channels={log.session.channels}
-        selectedIndexes={selection.selectedIndexes}
-        laneCount={selection.laneGroups.length}
-        canPress={selection.canToggle}
-        onPress={selection.toggle}
-        onReset={selection.reset}
-        onClose={closeSheet}
-      />
-      <RoleSheet
-        isOpen={openSheet === 'roles'}
-        channels={log.session.channels}
-        editor={review.roleEditor}
-        onClose={closeSheet}
-      />
-      <LogLabelSheet
+      <LogSheets
+        openSheet={openSheet}
         summary={summary}
-        isOpen={openSheet === 'label'}
-        onClose={closeSheet}
+        channels={log.session.channels}
+        review={review}
+        onClose={() => setOpenSheet(null)}
       />
       {exportDialog}
     </Screen>

@@ -51,31 +51,29 @@ export function PullCard({
       aria-label={`${SIDE_NAMES[side]}: ${title}, ${conditions}, ${calibration}`}
       accessibilityHint="Chooses another pull"
       onPress={onPress}
-      className="grow flex-row items-center gap-2 rounded-md border border-border bg-card px-3 py-2"
+      className="grow rounded-md border border-border bg-card px-3 py-2"
     >
-      <View className="flex-1">
-        <View className="flex-row items-center gap-1.5">
-          <SeriesMarker appearance={SIDE_APPEARANCES[side]} />
-          <Text tone="mutedForeground" className="shrink-0">
-            {SIDE_NAMES[side]}
-          </Text>
-          <Text
-            weight="semiBold"
-            numberOfLines={1}
-            ellipsizeMode="middle"
-            className="shrink"
-          >
-            {title}
-          </Text>
-        </View>
-        <Text variant="label" tone="mutedForeground">
-          {conditions}
+      <View className="flex-row items-center gap-1.5">
+        <SeriesMarker appearance={SIDE_APPEARANCES[side]} />
+        <Text tone="mutedForeground" className="shrink-0">
+          {SIDE_NAMES[side]}
         </Text>
-        <Text variant="caption" weight="regular" tone="mutedForeground">
-          {calibration}
+        <Text
+          weight="semiBold"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          className="flex-1"
+        >
+          {title}
         </Text>
+        <Icon icon={ChevronsUpDownIcon} tone="mutedForeground" size={16} />
       </View>
-      <Icon icon={ChevronsUpDownIcon} tone="mutedForeground" size={16} />
+      <Text variant="label" tone="mutedForeground">
+        {conditions}
+      </Text>
+      <Text variant="caption" weight="regular" tone="mutedForeground">
+        {calibration}
+      </Text>
     </Pressable>
   );
 }

@@ -2,8 +2,8 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** The height of everything but the lanes that should fit on the screen. */
-const RESERVED_HEIGHTS = { portrait: 330, landscape: 132 };
-const MIN_CHART_HEIGHT = 240;
+const RESERVED_HEIGHTS = { portrait: 440, landscape: 132 };
+const MIN_CHART_HEIGHTS = { portrait: 350, landscape: 240 };
 
 interface ChartSpace {
   isLandscape: boolean;
@@ -14,14 +14,13 @@ export function useChartSpace(): ChartSpace {
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const isLandscape = width > height;
-  const reservedHeight =
-    top + bottom + RESERVED_HEIGHTS[isLandscape ? 'landscape' : 'portrait'];
+  const orientation = isLandscape ? 'landscape' : 'portrait';
 
   return {
     isLandscape,
     chartHeight: Math.max(
-      height - reservedHeight,
-      isLandscape ? MIN_CHART_HEIGHT : width
+      height - top - bottom - RESERVED_HEIGHTS[orientation],
+      MIN_CHART_HEIGHTS[orientation]
     )
   };
 }
