@@ -14,6 +14,8 @@ import { SeriesMarker } from './series-marker';
 const TEXT_PROPS = {
   variant: 'label',
   numberOfLines: 1,
+  // The end of a name often tells it apart: "Knock Cyl 2".
+  ellipsizeMode: 'middle',
   maxFontSizeMultiplier: MAX_CHART_FONT_SCALE
 } as const;
 

@@ -17,10 +17,15 @@ export function FactLine({
 }: FactLineProps): ReactElement {
   return (
     <View className="flex-row gap-1.5">
-      <View className="pt-0.5">
+      <View className="pt-px">
         <Icon icon={icon} tone={tone} size={14} />
       </View>
-      <Text variant="label" tone={tone} className="min-w-0 flex-1">
+      <Text
+        variant="caption"
+        weight="regular"
+        tone={tone}
+        className="min-w-0 flex-1"
+      >
         {text}
       </Text>
     </View>
