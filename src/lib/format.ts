@@ -15,7 +15,7 @@ export function formatReading(value: number, decimalPlaces: number): string {
 }
 
 /** Inserts thousands separators into the integer part: "5720" gives "5,720". */
-export function groupThousands(numberText: string): string {
+function groupThousands(numberText: string): string {
   'worklet';
 
   return numberText.replace(/\d+/, digits =>

@@ -4,7 +4,7 @@ import { UNIT_SYSTEMS } from '../../lib/units';
 import { decodeStMinMicroseconds } from '../../protocol/stmin';
 
 export const STOP_MODES = ['onTriggerFalse', 'manual'] as const;
-export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 
 export const INTERVAL_MS_RANGE = { min: 20, max: 1000 };
 export const PRE_ROLL_ROWS_RANGE = { min: 0, max: 50 };
