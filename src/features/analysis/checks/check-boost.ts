@@ -106,7 +106,7 @@ function checkExcess(
     ],
     passed: {
       title: 'Boost on target',
-      detail: `${channel.name} had no lasting error of ${formatKpa(BOOST_TOLERANCE_KPA, channel, units)} once spooled`
+      detail: `${channel.name} held within ${formatKpa(BOOST_TOLERANCE_KPA, channel, units)} once spooled`
     }
   });
 }

@@ -77,7 +77,7 @@ export function checkLambda(
     ],
     passed: {
       title: 'Not lean of target',
-      detail: `${actual.channel.name} had no lasting rise of ${formatLambda(LAMBDA_TOLERANCE)} over target`
+      detail: `${actual.channel.name} held below target + ${formatLambda(LAMBDA_TOLERANCE)}`
     }
   });
 }
@@ -127,7 +127,7 @@ export function checkFuelPressure(
     ],
     passed: {
       title: 'Fuel pressure on target',
-      detail: `${name} had no lasting drop of ${FUEL_PRESSURE_TOLERANCE_PERCENT} %`
+      detail: `${name} held above ${100 - FUEL_PRESSURE_TOLERANCE_PERCENT} % of target`
     }
   });
 }
