@@ -2,8 +2,8 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** The height of everything but the lanes that should fit on the screen. */
-const RESERVED_HEIGHTS = { portrait: 440, landscape: 132 };
-const MIN_CHART_HEIGHTS = { portrait: 350, landscape: 240 };
+const RESERVED_HEIGHTS = { portrait: 530, landscape: 132 };
+const MIN_CHART_HEIGHTS = { portrait: 290, landscape: 240 };
 
 interface ChartSpace {
   isLandscape: boolean;
