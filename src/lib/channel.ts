@@ -33,3 +33,8 @@ export function getDecimalPlaces(
     MAX_DERIVED_DECIMAL_PLACES
   );
 }
+
+/** Returns `unit`, or '' when it only repeats `name`, as in "Gear 3 gear". */
+export function getUnitLabel(name: string, unit: string): string {
+  return unit.toLowerCase() === name.toLowerCase() ? '' : unit;
+}

@@ -1,4 +1,8 @@
-import { getDecimalPlaces, type Channel } from '../../lib/channel';
+import {
+  getDecimalPlaces,
+  getUnitLabel,
+  type Channel
+} from '../../lib/channel';
 import {
   convertDecimalPlaces,
   convertValue,
@@ -16,7 +20,7 @@ export function convertChannel(
   return {
     name,
     isUnitFixed,
-    unit: conversion.unit,
+    unit: getUnitLabel(name, conversion.unit),
     decimalPlaces: convertDecimalPlaces(getDecimalPlaces(channel), conversion),
     rangeMin: convertValue(rangeMin, conversion),
     rangeMax: convertValue(rangeMax, conversion),

@@ -1,4 +1,4 @@
-import { getDecimalPlaces } from '../../lib/channel';
+import { getDecimalPlaces, getUnitLabel } from '../../lib/channel';
 import {
   convertDecimalPlaces,
   convertValue,
@@ -64,7 +64,7 @@ async function loadLane(
   return {
     key: group.channelIndexes.join(),
     title: null,
-    unit: laneConversion.unit,
+    unit: getUnitLabel(channels[0].name, laneConversion.unit),
     decimalPlaces: Math.max(
       ...channels.map((channel, index) =>
         convertDecimalPlaces(getDecimalPlaces(channel), conversions[index])

@@ -21,6 +21,10 @@ describe('convertChannel', () => {
     });
   });
 
+  it('hides a unit that only repeats the name', () => {
+    expect(convertToImperial({ name: 'Gear', unit: 'gear' }).unit).toBe('');
+  });
+
   it('keeps the resolution: two decimals of bar are one of psi', () => {
     expect(
       convertToImperial({ unit: 'bar', decimalPlaces: 2 }).decimalPlaces
