@@ -80,6 +80,8 @@ export interface ControllerScript {
   setRefusalCode(code: number | null): void;
   /** Answers `7F xx 78`, then the reply `durationMs` later. Null turns it off. */
   setResponsePending(durationMs: number | null): void;
+  /** Replaces the link model's latency. It is called once per request. */
+  setLatency(getLatencyMs: () => number): void;
   setSilent(isSilent: boolean): void;
 }
 

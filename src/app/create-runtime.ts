@@ -59,9 +59,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   const liveValues = createLiveValues({ samples, connection, pidList, clock });
 
   keepRunningWhileArmed(recorder, services);
-  recorder.store.subscribe(({ status }) =>
-    samples.setIsRecording(status === 'logging')
-  );
+  recorder.store.subscribe(({ status }) => samples.setRecorderStatus(status));
   // The files are in the cache directory, which the system also clears.
   files.deleteTemporaryFiles().catch(ignoreRejection);
 

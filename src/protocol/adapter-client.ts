@@ -1,6 +1,7 @@
 import { waitForDelay } from '../lib/cancellation';
 import type { Unsubscribe } from '../lib/subscription';
 import { CONTROLLERS } from './controller';
+import type { Frame } from './frame';
 import {
   createFrameChannel,
   type FrameChannelOptions,
@@ -8,7 +9,6 @@ import {
 } from './frame-channel';
 import {
   encodeUdsRequest,
-  SETTING_NUMBERS,
   type AdapterCommand,
   type ReadableSetting
 } from './outgoing-frames';
@@ -33,7 +33,7 @@ const MAX_DRAIN_COUNT = 10;
 const CAN_FRAME_PAYLOAD_BYTE_COUNT = 7;
 /** Covers a CAN frame's share of the BLE write and a controller's own STmin. */
 const CAN_FRAME_ALLOWANCE_MS = 10;
-const SETTING_NUMBER_MASK = 0x3f;
+const POLL_DELAY_BYTE_COUNT = 2;
 
 export interface PolledReply {
   uptimeMs: number;
@@ -69,6 +69,13 @@ function toPolledReply({ frame, origin }: ReceivedFrame): PolledReply | null {
   return origin.kind === 'poll'
     ? { uptimeMs: origin.uptimeMs, payload, isTruncated }
     : null;
+}
+
+/** Upstream firmware does not echo the setting number, so the length decides. */
+function getAnsweredSetting({ payload }: Frame): ReadableSetting {
+  return payload.length === POLL_DELAY_BYTE_COUNT
+    ? 'pollDelay'
+    : 'firmwareVersion';
 }
 
 function getTimeoutMs(request: UdsRequest, stMinMs: number): number {
@@ -137,14 +144,11 @@ export function createAdapterClient(
   ): Promise<Uint8Array | null> {
     sendCommand({ kind: 'getSetting', setting });
 
-    return waitForFrame(REPLY_TIMEOUT_MS, ({ frame, origin }) => {
-      // Upstream firmware leaves the flags at 0; forks echo the number.
-      const isMatch =
-        frame.flags === 0 ||
-        (frame.flags & SETTING_NUMBER_MASK) === SETTING_NUMBERS[setting];
-
-      return origin.kind === 'setting' && isMatch ? frame.payload : null;
-    });
+    return waitForFrame(REPLY_TIMEOUT_MS, ({ frame, origin }) =>
+      origin.kind === 'setting' && getAnsweredSetting(frame) === setting
+        ? frame.payload
+        : null
+    );
   }
 
   function startPolling(): void {
@@ -155,7 +159,10 @@ export function createAdapterClient(
 
   /** A late reply would be taken for the answer to the next request. */
   async function stopPolling(): Promise<void> {
-    sendCommand({ kind: 'stopPolling' });
+    // With polling off, a clone erases only the addressed controller's list.
+    for (const controller of CONTROLLERS) {
+      sendCommand({ kind: 'stopPolling', controller });
+    }
 
     for (let drainCount = 0; drainCount < MAX_DRAIN_COUNT; drainCount += 1) {
       const previousFrameCount = carFrameCount;

@@ -17,7 +17,7 @@ export async function isAdapterAnswering(
   client: AdapterClient
 ): Promise<boolean> {
   for (let attempt = 0; attempt < MAX_TIMEOUT_COUNT; attempt += 1) {
-    if ((await client.readSetting('pollDelay'))?.length === 2) {
+    if (await client.readSetting('pollDelay')) {
       return true;
     }
   }
@@ -36,7 +36,7 @@ function isFirmwareTooOld(firmwareVersion: string): boolean {
 export async function probeFirmware(
   client: AdapterClient
 ): Promise<FirmwareProbeResult> {
-  client.sendCommand({ kind: 'stopPolling' });
+  client.sendCommand({ kind: 'stopPolling', controller: 'engine' });
 
   if (!(await isAdapterAnswering(client))) {
     return { kind: 'incompatibleAdapter' };

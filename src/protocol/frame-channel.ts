@@ -22,7 +22,10 @@ type FrameMatcher<T> = (
 export interface FrameChannel {
   sendCommand(command: AdapterCommand): void;
   onFrame(listener: (received: ReceivedFrame) => void): Unsubscribe;
-  /** Resolves to the first match among whole frames, or to null on a timeout. */
+  /**
+   * Resolves to the first match among whole frames, or to null on a timeout.
+   * The timeout restarts as each write that was queued before the call completes.
+   */
   waitForFrame<T>(
     timeoutMs: number,
     matchFrame: FrameMatcher<T>
@@ -42,6 +45,8 @@ export function createFrameChannel({
 }: FrameChannelOptions): FrameChannel {
   throwIfAborted(signal);
   const frames = createEmitter<ReceivedFrame>();
+  const completedWrites = createEmitter<number>();
+  let writeCount = 0;
   const addPacket = createFrameReassembler(frame =>
     frames.emit({ frame, origin: getFrameOrigin(frame) })
   );
@@ -51,8 +56,12 @@ export function createFrameChannel({
     throwIfAborted(signal);
 
     for (const packet of encodeCommand(command, transport.getMtu())) {
+      const writeIndex = writeCount++;
+
       // A failed write is a lost packet: the reply timeout covers it.
-      transport.write(packet).catch(ignoreRejection);
+      transport
+        .write(packet)
+        .then(() => completedWrites.emit(writeIndex), ignoreRejection);
     }
   }
 
@@ -62,14 +71,22 @@ export function createFrameChannel({
   ): Promise<T | null> {
     return waitForEvent<T | null>(signal, emit => {
       const handleTimeout = (): void => emit(null);
+      let currentTimeoutMs = timeoutMs;
       let cancelTimeout = clock.scheduleTimeout(handleTimeout, timeoutMs);
 
       function restartTimeout(newTimeoutMs: number): void {
+        currentTimeoutMs = newTimeoutMs;
         cancelTimeout();
         cancelTimeout = clock.scheduleTimeout(handleTimeout, newTimeoutMs);
       }
 
-      const unsubscribe = frames.subscribe(received => {
+      const precedingWriteCount = writeCount;
+      const unsubscribeWrites = completedWrites.subscribe(writeIndex => {
+        if (writeIndex < precedingWriteCount) {
+          restartTimeout(currentTimeoutMs);
+        }
+      });
+      const unsubscribeFrames = frames.subscribe(received => {
         const match = received.frame.isTruncated
           ? null
           : matchFrame(received, restartTimeout);
@@ -81,7 +98,8 @@ export function createFrameChannel({
 
       return () => {
         cancelTimeout();
-        unsubscribe();
+        unsubscribeWrites();
+        unsubscribeFrames();
       };
     });
   }

@@ -29,12 +29,13 @@ export type ReadableSetting = 'pollDelay' | 'firmwareVersion';
 
 export type AdapterCommand =
   | { kind: 'sendRequest' | 'addPollRequest'; request: UdsRequest }
-  | { kind: 'startPolling' | 'stopPolling' }
+  | { kind: 'startPolling' }
+  | { kind: 'stopPolling'; controller: Controller }
   | { kind: 'getSetting'; setting: ReadableSetting }
   | { kind: 'setStMin'; controller: Controller; stMinByte: number }
   | { kind: 'setDelay'; setting: 'pollDelay' | 'queueDelay'; delayMs: number };
 
-export const SETTING_NUMBERS = {
+const SETTING_NUMBERS = {
   stMin: 1,
   pollDelay: 3,
   queueDelay: 4,
@@ -201,7 +202,7 @@ function encodeCommandFrame(command: AdapterCommand): number[] {
     case 'startPolling':
       return encodeFrame(FLAGS.startPolling, NO_CAN_IDS);
     case 'stopPolling':
-      return encodeFrame(FLAGS.stopPolling, CAN_IDS.engine);
+      return encodeFrame(FLAGS.stopPolling, CAN_IDS[command.controller]);
     case 'getSetting':
       return encodeFrame(
         FLAGS.getSetting | SETTING_NUMBERS[command.setting],

@@ -63,7 +63,7 @@ test.each([
   ],
   ['persist_add_sends_once', createRead('addPollRequest', 'engine', ['F40C'])],
   ['persist_enable_without_payload', { kind: 'startPolling' }],
-  ['persist_start_and_clear', { kind: 'stopPolling' }],
+  ['persist_start_and_clear', { kind: 'stopPolling', controller: 'engine' }],
   ['version_probe_fork', { kind: 'getSetting', setting: 'firmwareVersion' }],
   [
     'setting_persist_delay_set_get',

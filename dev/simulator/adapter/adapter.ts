@@ -133,6 +133,16 @@ export function createAdapter(options: AdapterOptions): Adapter {
     persistTasks.forEach(task => task.clearRequests());
   }
 
+  function handleClearFrame(frame: Frame): void {
+    const controller = findController(frame);
+
+    if (firmware.clearsBothLists || isPersistEnabled) {
+      clearPersist();
+    } else if (controller !== null) {
+      ports[controller].persistTask.clearRequests();
+    }
+  }
+
   function handleSettingFrame(frame: Frame): boolean {
     if (!(frame.flags & FLAG_SETTING_GET)) {
       persistTasks.forEach(task => task.skipIdleCycles());
@@ -159,7 +169,7 @@ export function createAdapter(options: AdapterOptions): Adapter {
     const wasPersistEnabled = isPersistEnabled;
 
     if (flags & FLAG_PERSIST_CLEAR) {
-      clearPersist();
+      handleClearFrame(frame);
     }
 
     if (flags & FLAG_PERSIST_ADD && !wasPersistEnabled && controller) {

@@ -9,6 +9,8 @@ export interface FirmwareProfile {
   isCompatible: boolean;
   /** False when the transmission's persist requests reach the engine. */
   canPollTransmission: boolean;
+  /** False when a clear with persist off erases only the addressed list. */
+  clearsBothLists: boolean;
 }
 
 const UPSTREAM: FirmwareProfile = {
@@ -17,7 +19,8 @@ const UPSTREAM: FirmwareProfile = {
   hasSettingReplyFlags: false,
   defaultQueueDelayMs: 10,
   isCompatible: true,
-  canPollTransmission: true
+  canPollTransmission: true,
+  clearsBothLists: true
 };
 
 const FORK: FirmwareProfile = {
@@ -32,6 +35,7 @@ export const FIRMWARE_PROFILES = {
   upstream: UPSTREAM,
   'upstream-v0.1': { ...UPSTREAM, canPollTransmission: false },
   fork: FORK,
+  clone: { ...UPSTREAM, clearsBothLists: false },
   // No published build reports a version this low. It tests the minimum.
   outdated: { ...FORK, version: 'v0.1' },
   incompatible: {

@@ -74,7 +74,7 @@ export function createCar({
 
   function createCarController(controller: Controller): SimulatedController {
     return createController({
-      latencyMs,
+      defaultLatencyMs: latencyMs,
       readSignal(identifier) {
         const bytes = identification[controller][identifier];
 

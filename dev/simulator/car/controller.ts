@@ -18,7 +18,7 @@ const MAX_IDENTIFIER_COUNT = 8;
 const UNKNOWN_MEMORY: Reading = { bytes: [], value: 0 };
 
 interface ControllerOptions {
-  latencyMs: number;
+  defaultLatencyMs: number;
   /** Reads an identifier or a RAM address. Null when there is no such thing. */
   readSignal(identifier: number): Reading | null;
   onReadingSent(identifier: number, reading: Reading): void;
@@ -46,7 +46,7 @@ function splitIdentifiers(request: Bytes): number[] {
 }
 
 export function createController({
-  latencyMs,
+  defaultLatencyMs,
   readSignal,
   onReadingSent
 }: ControllerOptions): SimulatedController {
@@ -55,6 +55,7 @@ export function createController({
   let refusalCode: number | null = null;
   let pendingMs: number | null = null;
   let isSilent = false;
+  let getLatencyMs = (): number => defaultLatencyMs;
 
   function readIdentifier(identifier: number): Reading | null {
     const override = overrides.get(identifier);
@@ -133,6 +134,7 @@ export function createController({
     }
 
     const payload = createResponse(request);
+    const latencyMs = getLatencyMs();
 
     return pendingMs === null
       ? [{ latencyMs, payload }]
@@ -174,6 +176,9 @@ export function createController({
     },
     setResponsePending(durationMs) {
       pendingMs = durationMs;
+    },
+    setLatency(getValueMs) {
+      getLatencyMs = getValueMs;
     },
     setSilent(value) {
       isSilent = value;

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
+import type { RecorderStatus } from '../sampling/sampling.types';
 
-export type RecorderStatus = 'off' | 'armed' | 'logging';
+export type { RecorderStatus };
 
 /** Why the last session ended. */
 export type SessionEndCause =

@@ -14,27 +14,31 @@ function isPlausibleStep(stepMs: number): boolean {
 }
 
 /**
- * Returns a function that maps the adapter's uptime to a timeline that neither
- * wraps nor restarts. It returns null for a lone implausible reading: a jump
- * counts once the next reading confirms it.
+ * Maps the adapter's uptime to a timeline that neither wraps nor restarts.
+ * A jump is expected at the first reply of a stream. A later one gives null,
+ * and counts once the next reading confirms it.
  */
-export function createAdapterTimeline(
-  clock: Clock
-): (uptimeMs: number) => number | null {
+export type AdapterTimeline = (
+  uptimeMs: number,
+  isFirstReply: boolean
+) => number | null;
+
+export function createAdapterTimeline(clock: Clock): AdapterTimeline {
   let lastUptimeMs: number | null = null;
   let unconfirmedUptimeMs: number | null = null;
   let lastMonotonicMs = 0;
   let timestampMs = 0;
 
-  return uptimeMs => {
+  return (uptimeMs, isFirstReply) => {
     const monotonicMs = clock.getMonotonicMs();
     let stepMs = getStepMs(lastUptimeMs ?? uptimeMs, uptimeMs);
 
     if (!isPlausibleStep(stepMs)) {
-      if (
-        unconfirmedUptimeMs === null ||
-        !isPlausibleStep(getStepMs(unconfirmedUptimeMs, uptimeMs))
-      ) {
+      const isConfirmed =
+        unconfirmedUptimeMs !== null &&
+        isPlausibleStep(getStepMs(unconfirmedUptimeMs, uptimeMs));
+
+      if (!isFirstReply && !isConfirmed) {
         unconfirmedUptimeMs = uptimeMs;
 
         return null;

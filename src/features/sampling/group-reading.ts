@@ -3,7 +3,7 @@ import type { PollGroup, PollPlan } from './poll-plan.types';
 import { OMITTED } from './reply-decoder';
 
 /** The adapter gives up on a request after this and sends the next. */
-const ADAPTER_REPLY_TIMEOUT_MS = 100;
+export const ADAPTER_REPLY_TIMEOUT_MS = 100;
 /** How far past its worst case a measured period may stretch the hold time. */
 const MAX_PERIOD_FACTOR = 3;
 /** A field is failing once it has missed this many replies in a row. */
@@ -15,7 +15,6 @@ export interface GroupReading {
   group: PollGroup;
   /** 'awaited' lasts until a verified group's first reply or failure. */
   getStatus(): 'awaited' | 'read' | 'unread';
-  getReplyTimeMs(): number;
   storeValues(
     payload: Uint8Array,
     offsets: readonly number[],
@@ -97,7 +96,6 @@ export function createGroupReading(
   return {
     group,
     getStatus: () => status,
-    getReplyTimeMs: () => replyTimeMs,
     markUnread,
     storeValues(payload, offsets, timestampMs) {
       const { buffer, byteOffset, byteLength } = payload;
@@ -133,12 +131,16 @@ export function createGroupReading(
         MIN_FAILING_MS
       );
 
-      return group.fields.flatMap((field, fieldIndex) =>
-        field.pidIndexes.length > 0 &&
-        timestampMs - fieldReadTimesMs[fieldIndex] > failingMs
+      return group.fields.flatMap((field, fieldIndex) => {
+        const readTimeMs = fieldReadTimesMs[fieldIndex];
+        const hasValue = status === 'read' && readTimeMs === replyTimeMs;
+
+        return field.pidIndexes.length > 0 &&
+          !hasValue &&
+          timestampMs - readTimeMs > failingMs
           ? [fieldIndex]
-          : []
-      );
+          : [];
+      });
     }
   };
 }

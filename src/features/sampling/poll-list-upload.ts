@@ -71,5 +71,9 @@ export async function uploadPollPlan(
     )
   );
 
+  // Requests to a silent controller are not awaited. This reply confirms that
+  // they are written, so that they do not count against the stream's timeout.
+  await client.readSetting('pollDelay');
+
   return results.every(Boolean);
 }

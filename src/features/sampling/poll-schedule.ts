@@ -98,7 +98,9 @@ export function getPollTiming(
   const delayMs =
     Math.floor(intervalMs / (cyclesPerRow * cycleLength) / ADAPTER_TICK_MS) *
     ADAPTER_TICK_MS;
-  const minRowGapMs = (cyclesPerRow - 0.5) * cycleLength * delayMs;
+  // Jitter shortens some cycles, and none may be dropped if each is a row.
+  const minRowGapMs =
+    cyclesPerRow === 1 ? 0 : (cyclesPerRow - 0.5) * cycleLength * delayMs;
 
   return { pacingController, delayMs, minRowGapMs, intervalMs };
 }

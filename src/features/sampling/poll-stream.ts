@@ -9,6 +9,7 @@ import {
   type PolledReply
 } from '../../protocol/adapter-client';
 import { createPidCalculator } from '../pids/calculate-pids';
+import type { AdapterTimeline } from './adapter-timeline';
 import type { PollPlan } from './poll-plan.types';
 import { getPidIndexes } from './poll-targets';
 import { createReplyDecoder } from './reply-decoder';
@@ -31,7 +32,7 @@ interface PollStreamOptions {
   clock: Clock;
   plan: PollPlan;
   publisher: SamplePublisher;
-  toTimestampMs: (uptimeMs: number) => number | null;
+  toTimestampMs: AdapterTimeline;
   shouldReprobe: ReprobePolicy;
   onSettingsChange: (listener: () => void) => Unsubscribe;
 }
@@ -71,7 +72,8 @@ export function runPollStream(options: PollStreamOptions): Promise<StreamEnd> {
 
   function handleReply(polledReply: PolledReply): void {
     const reply = decodeReply(polledReply);
-    const timestampMs = reply && options.toTimestampMs(polledReply.uptimeMs);
+    const timestampMs =
+      reply && options.toTimestampMs(polledReply.uptimeMs, stream === null);
 
     if (reply === null || timestampMs === null) {
       return;
@@ -118,7 +120,6 @@ export function runPollStream(options: PollStreamOptions): Promise<StreamEnd> {
   }
 
   return waitForEvent<StreamEnd>(client.signal, endStream => {
-    publisher.restartRateWindow();
     client.startPolling();
     const stopReplies = client.onPolledReply(handleReply);
     const stopSettings = options.onSettingsChange(() =>
@@ -141,6 +142,7 @@ export function runPollStream(options: PollStreamOptions): Promise<StreamEnd> {
       cancelCheck();
       stopSettings();
       stopReplies();
+      publisher.pauseSamples();
     };
   });
 }

@@ -1,4 +1,5 @@
 import type { Clock } from '../../lib/clock';
+import type { RecorderStatus } from './sampling.types';
 
 const MIN_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 60_000;
@@ -24,10 +25,10 @@ export type ReprobeNeed = 'none' | 'periodic' | 'optional' | 'required';
  */
 export type ReprobePolicy = (need: ReprobeNeed, hasValues: boolean) => boolean;
 
-/** A probe stops polling for some tenths of a second, so it is rationed. */
+/** A probe stops polling for some tenths of a second, so its rate is limited. */
 export function createReprobePolicy(
   clock: Clock,
-  isRecording: () => boolean
+  getRecorderStatus: () => RecorderStatus
 ): ReprobePolicy {
   let backoffMs = 0;
   let periodicMs = MIN_PERIODIC_MS;
@@ -48,7 +49,8 @@ export function createReprobePolicy(
 
   return (need, hasValues) => {
     const nowMs = clock.getMonotonicMs();
-    recordingTimeMs = isRecording() ? nowMs : recordingTimeMs;
+    const recorderStatus = getRecorderStatus();
+    recordingTimeMs = recorderStatus === 'logging' ? nowMs : recordingTimeMs;
     const isDeferred =
       hasValues && nowMs - recordingTimeMs < AFTER_RECORDING_MS;
 
@@ -56,7 +58,17 @@ export function createReprobePolicy(
       faultStartMs = null;
       backoffMs = nowMs - probeTimeMs >= STABLE_MS ? 0 : backoffMs;
 
-      return need === 'periodic' && !isDeferred && isPeriodicProbeDue(nowMs);
+      // While Armed, any moment can be the start of a pull. One retry still
+      // covers a controller that was starting up during the last probe.
+      const isSuspended =
+        hasValues && recorderStatus === 'armed' && periodicMs > MIN_PERIODIC_MS;
+
+      return (
+        need === 'periodic' &&
+        !isDeferred &&
+        !isSuspended &&
+        isPeriodicProbeDue(nowMs)
+      );
     }
 
     faultStartMs ??= nowMs;
@@ -68,6 +80,7 @@ export function createReprobePolicy(
     }
 
     backoffMs = Math.min(backoffMs * 2 || MIN_BACKOFF_MS, MAX_BACKOFF_MS);
+    periodicMs = MIN_PERIODIC_MS;
     probeTimeMs = nowMs;
     faultStartMs = null;
 

@@ -1,8 +1,15 @@
-import type { Controller } from '../../protocol/controller';
-import { createGroupReading, type GroupReading } from './group-reading';
+import { CONTROLLERS, type Controller } from '../../protocol/controller';
+import {
+  ADAPTER_REPLY_TIMEOUT_MS,
+  createGroupReading,
+  type GroupReading
+} from './group-reading';
 import type { PollGroup, PollPlan } from './poll-plan.types';
 import { ADAPTER_TICK_MS } from './poll-schedule';
 import type { DecodedReply } from './reply-decoder';
+
+/** A reply that arrives this late no longer shares a row with earlier values. */
+const MAX_REPLY_LATENCY_MS = 250;
 
 export interface RowAssembler {
   readings: readonly GroupReading[];
@@ -15,6 +22,8 @@ export interface RowAssembler {
 interface ListCursor {
   entries: readonly { reading: GroupReading; endsCycle: boolean }[];
   nextIndex: number;
+  /** The time of the controller's latest reply. */
+  replyTimeMs: number;
   /** The time of the current cycle's latest reply, or null before its first. */
   cycleTimeMs: number | null;
 }
@@ -40,7 +49,6 @@ export function createRowAssembler(
   // The delay does not space rows that the pacing controller does not produce.
   const unpacedRowGapMs = plan.intervalMs - ADAPTER_TICK_MS;
   let rowTimeMs = -Infinity;
-  let pendingTimeMs = -Infinity;
 
   function getReading(group: PollGroup): GroupReading {
     return readings[plan.groups.indexOf(group)];
@@ -54,7 +62,12 @@ export function createRowAssembler(
       }))
     );
 
-    return { entries, nextIndex: 0, cycleTimeMs: null };
+    return {
+      entries,
+      nextIndex: 0,
+      replyTimeMs: startTimeMs,
+      cycleTimeMs: null
+    };
   }
 
   function hasValues(controller: Controller): boolean {
@@ -65,19 +78,18 @@ export function createRowAssembler(
     );
   }
 
-  function expireReadings(
+  /** While replies keep arriving, their order shows a failed read, not their timing. */
+  function expireIfStalled(
+    controller: Controller,
     timestampMs: number,
-    cycleController: Controller | null
+    timeoutMs: number
   ): void {
-    for (const reading of readings) {
-      // "Response pending" stretches a cycle without failing its other reads.
-      const isDelayedByPending =
-        reading.group.controller === cycleController &&
-        pendingTimeMs >= reading.getReplyTimeMs();
+    const replyGapMs = timestampMs - cursors[controller].replyTimeMs;
 
-      if (!isDelayedByPending) {
-        reading.expire(timestampMs);
-      }
+    if (replyGapMs > plan.delayMs + timeoutMs) {
+      readings
+        .filter(reading => reading.group.controller === controller)
+        .forEach(reading => reading.expire(timestampMs));
     }
   }
 
@@ -100,8 +112,8 @@ export function createRowAssembler(
       return;
     }
 
-    expireReadings(timestampMs, controller);
     const otherController = controller === 'engine' ? 'transmission' : 'engine';
+    expireIfStalled(otherController, timestampMs, ADAPTER_REPLY_TIMEOUT_MS);
     const isPacing = controller === plan.pacingController;
 
     // The other controller takes over while the pacing one gives no values.
@@ -137,7 +149,9 @@ export function createRowAssembler(
 
   /** Refusals are replies too: with no values at all, they give unread rows. */
   function addReplyWithoutValues(timestampMs: number): void {
-    expireReadings(timestampMs, null);
+    CONTROLLERS.forEach(controller =>
+      expireIfStalled(controller, timestampMs, ADAPTER_REPLY_TIMEOUT_MS)
+    );
 
     if (hasPolledPids && !hasValues('engine') && !hasValues('transmission')) {
       emitRow(timestampMs, unpacedRowGapMs);
@@ -150,8 +164,6 @@ export function createRowAssembler(
     timestampMs: number
   ): void {
     if (reply.kind === 'pending') {
-      pendingTimeMs = timestampMs;
-
       return;
     }
 
@@ -161,8 +173,11 @@ export function createRowAssembler(
       return;
     }
 
+    const { controller } = reply.group;
+    const cursor = cursors[controller];
     const reading = getReading(reply.group);
     skipToReading(reading);
+    expireIfStalled(controller, timestampMs, MAX_REPLY_LATENCY_MS);
 
     if (reply.kind === 'values') {
       reading.storeValues(payload, reply.offsets, timestampMs);
@@ -170,8 +185,9 @@ export function createRowAssembler(
       reading.storeFailure(timestampMs);
     }
 
-    cursors[reply.group.controller].cycleTimeMs = timestampMs;
-    advanceCursor(reply.group.controller);
+    cursor.replyTimeMs = timestampMs;
+    cursor.cycleTimeMs = timestampMs;
+    advanceCursor(controller);
   }
 
   return { readings, addReply, hasValues };

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import type { CancelTimeout, Clock } from '../../lib/clock';
 import { createEmitter } from '../../lib/subscription';
 import type { Pid } from '../pids/pid.types';
 import type {
@@ -12,6 +13,9 @@ const RATE_WINDOW_MS = 1000;
 /** The measured cycle may exceed the interval by this much, for jitter. */
 const RATE_TOLERANCE = 1.05;
 
+/** Longer than a usual probe, so that it does not blank the gauges. */
+const MAX_PAUSE_MS = 1000;
+
 const NO_RATE = { rowsPerSecond: null, isRateLimited: false };
 
 /** The writing side of a `SampleSource`. */
@@ -21,13 +25,16 @@ export interface SamplePublisher extends SampleSource {
     pids: readonly Pid[],
     faultsByPidIndex: ReadonlyMap<number, PidFault>
   ): void;
-  /** Keeps a pause in polling out of the measured rate. */
-  restartRateWindow(): void;
+  /**
+   * Keeps a pause in polling out of the measured rate. A long pause clears the
+   * rate, which tells the listeners that the last sample is stale.
+   */
+  pauseSamples(): void;
   clearRate(): void;
   clearState(): void;
 }
 
-export function createSamplePublisher(): SamplePublisher {
+export function createSamplePublisher(clock: Clock): SamplePublisher {
   const samples = createEmitter<Sample>();
   const store = createStore<SamplingState>(() => ({
     faultsByPidId: {},
@@ -36,6 +43,7 @@ export function createSamplePublisher(): SamplePublisher {
   let lastTimestampMs = -Infinity;
   let windowStartMs: number | null = null;
   let windowRowCount = 0;
+  let cancelPauseTimeout: CancelTimeout | null = null;
 
   /** Notifies subscribers only of a real change. */
   function updateState(changes: Partial<SamplingState>): void {
@@ -67,23 +75,29 @@ export function createSamplePublisher(): SamplePublisher {
     }
   }
 
-  function restartRateWindow(): void {
-    windowStartMs = null;
+  function endPause(): void {
+    cancelPauseTimeout?.();
+    cancelPauseTimeout = null;
   }
 
   function clearRate(): void {
-    restartRateWindow();
+    endPause();
+    windowStartMs = null;
     updateState(NO_RATE);
   }
 
   return {
     store,
     onSample: samples.subscribe,
-    restartRateWindow,
     clearRate,
+    pauseSamples() {
+      windowStartMs = null;
+      cancelPauseTimeout ??= clock.scheduleTimeout(clearRate, MAX_PAUSE_MS);
+    },
     publishSample(sample, intervalMs) {
       if (sample.timestampMs > lastTimestampMs) {
         lastTimestampMs = sample.timestampMs;
+        endPause();
         samples.emit(sample);
         measureRate(sample.timestampMs, intervalMs);
       }

@@ -17,7 +17,7 @@ import { createPollSettingsSource } from './poll-settings';
 import { runPollStream, type StreamEnd } from './poll-stream';
 import { createReprobePolicy, type ReprobePolicy } from './reprobe-policy';
 import { createSamplePublisher } from './sample-publisher';
-import type { SampleSource } from './sampling.types';
+import type { RecorderStatus, SampleSource } from './sampling.types';
 
 type SamplingEnd = 'carSilent' | 'transmissionMisrouted';
 type CarAnswerListener = (calibration: Calibration | null) => void;
@@ -32,8 +32,8 @@ export interface Sampler extends SampleSource {
     client: AdapterClient,
     onCarAnswer: CarAnswerListener
   ): Promise<SamplingEnd>;
-  /** While true, a probe that would leave a gap in the rows is deferred. */
-  setIsRecording(isRecording: boolean): void;
+  /** A probe leaves a gap in the rows, so `status` can defer it. */
+  setRecorderStatus(status: RecorderStatus): void;
 }
 
 interface SamplerOptions {
@@ -51,9 +51,9 @@ export function createSampler({
     preferences.store,
     pidList.store
   );
-  const publisher = createSamplePublisher();
+  const publisher = createSamplePublisher(clock);
   const toTimestampMs = createAdapterTimeline(clock);
-  let isRecording = false;
+  let recorderStatus: RecorderStatus = 'off';
 
   /** Probes what `findings` lacks, fills the adapter's lists and polls them. */
   async function probeAndPoll(
@@ -92,7 +92,7 @@ export function createSampler({
     onCarAnswer: CarAnswerListener
   ): Promise<SamplingEnd> {
     const findings = createCarFindings();
-    const shouldReprobe = createReprobePolicy(clock, () => isRecording);
+    const shouldReprobe = createReprobePolicy(clock, () => recorderStatus);
     let calibration: Calibration | null = null;
 
     for (;;) {
@@ -118,8 +118,8 @@ export function createSampler({
   return {
     store: publisher.store,
     onSample: publisher.onSample,
-    setIsRecording(value) {
-      isRecording = value;
+    setRecorderStatus(status) {
+      recorderStatus = status;
     },
     async sampleCar(client, onCarAnswer) {
       try {

@@ -15,6 +15,9 @@ export interface Sample {
   values: Float64Array;
 }
 
+/** The state of the Log button. */
+export type RecorderStatus = 'off' | 'armed' | 'logging';
+
 /** Why a PID has no value. */
 export type PidFault =
   | { kind: 'negativeResponse'; code: number }

@@ -9,7 +9,7 @@ test.each([
 ])('the timeline %s', (_, uptimesMs, expectedMs) => {
   const toTimestampMs = createAdapterTimeline(createVirtualClock());
 
-  expect(uptimesMs.map(uptimeMs => toTimestampMs(uptimeMs))).toEqual(
+  expect(uptimesMs.map(uptimeMs => toTimestampMs(uptimeMs, false))).toEqual(
     expectedMs
   );
 });
@@ -17,13 +17,11 @@ test.each([
 test('the phone’s clock bridges a restart of the adapter', () => {
   const clock = createVirtualClock();
   const toTimestampMs = createAdapterTimeline(clock);
-  toTimestampMs(500_000);
+  toTimestampMs(500_000, true);
 
   clock.skip(7000);
 
-  expect([3000, 3040, 3080].map(uptimeMs => toTimestampMs(uptimeMs))).toEqual([
-    null,
-    7000,
-    7040
+  expect([toTimestampMs(3000, true), toTimestampMs(3040, false)]).toEqual([
+    7000, 7040
   ]);
 });

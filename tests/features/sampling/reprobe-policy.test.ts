@@ -6,12 +6,14 @@ function getProbeSeconds({
   need,
   hasValues = true,
   recordingSeconds = 0,
+  statusAfterLog = 'off',
   durationSeconds
 }) {
   const clock = createVirtualClock();
-  const shouldReprobe = createReprobePolicy(
-    clock,
-    () => clock.getMonotonicMs() < recordingSeconds * 1000
+  const shouldReprobe = createReprobePolicy(clock, () =>
+    clock.getMonotonicMs() < recordingSeconds * 1000
+      ? 'logging'
+      : statusAfterLog
   );
 
   return [...Array(durationSeconds).keys()].filter(() => {
@@ -33,6 +35,23 @@ test('periodic probes double their spacing', () => {
     10, 30, 70, 150
   ]);
 });
+
+test.each([
+  [true, [10]],
+  [false, [10, 30, 70]]
+])(
+  'while Armed with hasValues %s, periodic probes run at %j s',
+  (hasValues, expectedSeconds) => {
+    expect(
+      getProbeSeconds({
+        need: 'periodic',
+        hasValues,
+        statusAfterLog: 'armed',
+        durationSeconds: 100
+      })
+    ).toEqual(expectedSeconds);
+  }
+);
 
 test.each(['periodic', 'optional'])(
   'the %s probe waits until after the log and a gear change',

@@ -281,6 +281,31 @@ describe('restart', () => {
     expect(scenario.getLatestValues()).toEqual(pids.map(getCarValue));
   });
 
+  test('a clone keeps no request of a discarded transmission list', async () => {
+    const pids = createTransmissionPids(12);
+    const scenario = await startScenario(pids, {
+      simulatorOptions: { firmware: 'clone' }
+    });
+    const { simulator, runtime } = scenario;
+    const [firstPid] = runtime.pidList.store.getState().pids;
+    const getAddedRequestCount = () =>
+      simulator.getReceivedFrames().filter(({ flags }) => flags === 4).length;
+    const connection = scenario.connect();
+    // The routing check adds one request; the upload adds the others.
+    simulator.transport.onNotify(() => {
+      if (getAddedRequestCount() === 3) {
+        void runtime.pidList.setEnabled([firstPid.id], false);
+      }
+    });
+    await connection;
+
+    const samples = await scenario.collectSamples(2000);
+
+    expect(new Set(samples.map(({ values }) => values.join()))).toEqual(
+      new Set([pids.slice(1).map(getCarValue).join()])
+    );
+  });
+
   test('a new interval applies without a reconnect', async () => {
     const scenario = await connectScenario(createEnginePids(2));
 
