@@ -1,4 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  within
+} from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
 import { State } from 'react-native-gesture-handler';
 import {
@@ -19,8 +25,9 @@ const RAMP_VALUES = Array.from({ length: 101 }, (_, index) => index / 100);
 
 let layout;
 
-async function renderChart(yValues = RAMP_VALUES) {
+async function renderChart(yValues = RAMP_VALUES, laneTitle = null) {
   const model = createTestModel(yValues);
+  model.lanes[0].title = laneTitle;
   layout = computeChartLayout(model.lanes, SIZE);
 
   render(
@@ -159,3 +166,19 @@ test('a lane without any value says so', async () => {
 
   expect(screen.getByText('No readings here')).toBeOnTheScreen();
 });
+
+test.each([null, 'Pressure'])(
+  'a readout keeps its label and value in one row under the lane title %p',
+  async laneTitle => {
+    await renderChart(RAMP_VALUES, laneTitle);
+    const seriesView = screen
+      .getByRole('img')
+      .findAll(
+        node =>
+          node.type === 'View' && within(node).queryByText('Boost') !== null
+      )
+      .at(-1);
+
+    expect(seriesView).toHaveStyle({ flexDirection: 'row' });
+  }
+);

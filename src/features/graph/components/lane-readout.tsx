@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native-css/components';
 import { Text } from '../../../components/ui/text';
+import { mergeClassNames } from '../../../lib/class-names';
 import { formatQuantity, UNREAD_TEXT } from '../../../lib/format';
 import {
   MAX_CHART_FONT_SCALE,
@@ -74,9 +75,11 @@ export function LaneReadout({
           {row.map(({ appearance, label, text }, index) => (
             <View
               key={index}
-              className="shrink flex-row items-center gap-1"
-              // Equal columns keep a value still while its neighbour changes.
-              style={lane.title === null && { flex: 1 }}
+              className={mergeClassNames(
+                'flex-row items-center gap-1',
+                // Equal columns keep a value still while its neighbour changes.
+                lane.title === null ? 'flex-1' : 'shrink'
+              )}
             >
               <SeriesMarker appearance={appearance} />
               {label !== '' && (
