@@ -1,4 +1,5 @@
 import { getDecimalPlaces } from '../../../lib/channel';
+import { measureTextWidth } from '../../../lib/text-width';
 import { getGaugeGeometry, type GaugeGeometry } from '../gauge-geometry';
 import type { Gauge } from '../gauge.types';
 import type { GaugeTheme } from './gauge-theme';
@@ -31,7 +32,7 @@ export function createGaugeDrawing(
   function measureUnit(): number {
     const { fontSize, maxWidth } = geometry.unit;
     const width =
-      (captionFont.font.getTextWidth(unit) * fontSize) / BASE_FONT_SIZE;
+      (measureTextWidth(captionFont.font, unit) * fontSize) / BASE_FONT_SIZE;
 
     return Math.min(width, maxWidth) + UNIT_GAP;
   }

@@ -7,6 +7,7 @@ import {
   type SkFont
 } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
+import { measureTextWidth } from '../../../lib/text-width';
 import type { Palette } from '../../../theme/palette';
 import type { ChartFrame, PositionedTick } from '../chart-frame';
 import { AXIS_LABEL_MARGIN, type ChartLayout } from '../chart-layout';
@@ -47,7 +48,9 @@ function YAxis({ ticks, layout, palette, font }: AxisProps): ReactElement[] {
         <Text
           font={font}
           text={label}
-          x={layout.plotLeft - AXIS_LABEL_MARGIN - font.getTextWidth(label)}
+          x={
+            layout.plotLeft - AXIS_LABEL_MARGIN - measureTextWidth(font, label)
+          }
           y={position + layout.axisFontSize * BASELINE_OFFSET_RATIO}
           color={palette.mutedForeground}
         />
@@ -58,7 +61,7 @@ function YAxis({ ticks, layout, palette, font }: AxisProps): ReactElement[] {
 
 function XAxis({ ticks, layout, palette, font }: AxisProps): ReactElement[] {
   return ticks.map(({ label, position }, index) => {
-    const labelWidth = font?.getTextWidth(label) ?? 0;
+    const labelWidth = font ? measureTextWidth(font, label) : 0;
 
     return (
       <Group key={index}>
