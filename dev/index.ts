@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { openSettings } from 'expo-linking';
+import { systemClock } from '../src/lib/clock';
 import { createBackgroundService } from '../src/platform/phone/background-service';
 import { displayService } from '../src/platform/phone/display-service';
 import { fileService } from '../src/platform/phone/file-service';
@@ -11,7 +12,7 @@ registerRootComponent(
     deviceServices: {
       files: fileService,
       display: displayService,
-      background: createBackgroundService(),
+      background: createBackgroundService(systemClock),
       // Its own file, so that simulated logs never mix with a real car's.
       openSqlConnection: () => openExpoSqlConnection('boostscope-dev.db'),
       openSystemSettings: openSettings

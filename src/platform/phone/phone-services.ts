@@ -21,7 +21,7 @@ export function createPhoneServices(): Services {
     storage: AsyncStorage,
     files: fileService,
     display: displayService,
-    background: createBackgroundService(),
+    background: createBackgroundService(systemClock),
     openSqlConnection: () => openExpoSqlConnection('boostscope.db'),
     openSystemSettings: openSettings
   };
