@@ -55,7 +55,7 @@ export function createRecorder({
   let pendingSessionEnds: Promise<unknown> = Promise.resolve();
 
   /** Returns why logging cannot run, in the user's words. */
-  function findRefusal(): string | null {
+  function findArmError(): string | null {
     const { pids } = pidList.store.getState();
     const trigger = parseTrigger(preferences.store.getState().equation, pids);
 
@@ -81,10 +81,10 @@ export function createRecorder({
   }
 
   function startSession(sample: Sample): void {
-    const refusal = findRefusal();
+    const armError = findArmError();
 
-    if (refusal !== null) {
-      store.setState({ status: 'off', errorMessage: refusal });
+    if (armError !== null) {
+      store.setState({ status: 'off', errorMessage: armError });
 
       return;
     }
@@ -194,18 +194,19 @@ export function createRecorder({
     }
   }
 
-  function breakSampleSequence(endCause: SessionEndCause): void {
+  function resetSampleSequence(endCause: SessionEndCause): void {
     endSession(endCause, 'armed');
     preRollSamples = [];
     store.setState({ isTriggerMet: null });
   }
 
   function handlePidListChange(): void {
-    breakSampleSequence('pidListChanged');
-    const refusal = store.getState().status === 'armed' ? findRefusal() : null;
+    resetSampleSequence('pidListChanged');
+    const armError =
+      store.getState().status === 'armed' ? findArmError() : null;
 
-    if (refusal !== null) {
-      store.setState({ status: 'off', errorMessage: refusal });
+    if (armError !== null) {
+      store.setState({ status: 'off', errorMessage: armError });
     }
   }
 
@@ -220,7 +221,7 @@ export function createRecorder({
   connection.onUserDisconnect(() => void stop());
   connection.store.subscribe((state, previousState) => {
     if (isLinkLive(previousState) && !isLinkLive(state)) {
-      breakSampleSequence('linkLost');
+      resetSampleSequence('linkLost');
     }
   });
 
@@ -229,7 +230,7 @@ export function createRecorder({
     stop,
     arm() {
       if (store.getState().status === 'off') {
-        const errorMessage = findRefusal();
+        const errorMessage = findArmError();
         store.setState({
           status: errorMessage === null ? 'armed' : 'off',
           errorMessage

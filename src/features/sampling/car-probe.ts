@@ -12,10 +12,10 @@ import { uploadRamList } from '../../protocol/ram-list-upload';
 import type { RamListEntry } from '../../protocol/uds';
 import type { Pid } from '../pids/pid.types';
 import type {
-  CarFindings,
-  ControllerFindings,
+  ProbeCache,
+  ControllerProbeCache,
   ProbeResult
-} from './car-findings';
+} from './probe-cache';
 import {
   indexIdentifiers,
   MARKER_IDENTIFIERS,
@@ -67,21 +67,21 @@ async function probeIdentifier(
     : reply;
 }
 
-/** Reads each of `identifiers` that has no result in `findings` yet. */
+/** Reads each of `identifiers` that has no result in `probeCache` yet. */
 async function probeIdentifiers(
   client: AdapterClient,
   controller: Controller,
   identifiers: readonly string[],
-  findings: ControllerFindings
+  probeCache: ControllerProbeCache
 ): Promise<void> {
   for (const identifierHex of identifiers) {
-    if (!findings.resultsByIdentifier.has(identifierHex)) {
-      const result = findings.isSilent
+    if (!probeCache.resultsByIdentifier.has(identifierHex)) {
+      const result = probeCache.isSilent
         ? null
         : await probeIdentifier(client, controller, identifierHex);
 
-      findings.isSilent = result === null;
-      findings.resultsByIdentifier.set(
+      probeCache.isSilent = result === null;
+      probeCache.resultsByIdentifier.set(
         identifierHex,
         result ?? { kind: 'noReply' }
       );
@@ -89,31 +89,31 @@ async function probeIdentifiers(
   }
 }
 
-/** Uploads `entries` unless `findings` already has their result. */
+/** Uploads `entries` unless `probeCache` already has their result. */
 async function probeRamList(
   client: AdapterClient,
   entries: readonly RamListEntry[],
-  findings: CarFindings
+  probeCache: ProbeCache
 ): Promise<void> {
   const entriesKey = JSON.stringify(entries);
   const isKnown =
-    findings.ramList?.entriesKey === entriesKey ||
-    findings.ramList?.result.kind === 'mode3eUnpatched';
+    probeCache.ramList?.entriesKey === entriesKey ||
+    probeCache.ramList?.result.kind === 'mode3eUnpatched';
 
   if (entries.length > 0 && !isKnown) {
-    const result = findings.controllers.engine.isSilent
+    const result = probeCache.controllers.engine.isSilent
       ? ({ kind: 'noReply' } as const)
       : await uploadRamList(client, entries);
 
-    findings.ramList = { entriesKey, result };
+    probeCache.ramList = { entriesKey, result };
   }
 }
 
-/** Probes whatever `findings` does not know yet about `pids`. */
+/** Probes whatever `probeCache` does not know yet about `pids`. */
 export async function probePids(
   client: AdapterClient,
   pids: readonly Pid[],
-  findings: CarFindings
+  probeCache: ProbeCache
 ): Promise<void> {
   const identifiers = {
     engine: [...indexIdentifiers(pids, 'engine').keys()],
@@ -130,12 +130,12 @@ export async function probePids(
       client,
       controller,
       [...identifiers[controller], ...markers],
-      findings.controllers[controller]
+      probeCache.controllers[controller]
     );
 
     if (controller === 'engine') {
       const entries = selectRamListPids(pids).map(toRamListEntry);
-      await probeRamList(client, entries, findings);
+      await probeRamList(client, entries, probeCache);
     }
   }
 
@@ -143,9 +143,10 @@ export async function probePids(
 
   if (
     identifiers.transmission.length > 0 &&
-    !findings.controllers.transmission.isSilent
+    !probeCache.controllers.transmission.isSilent
   ) {
-    findings.isTransmissionMisrouted ??= await isTransmissionMisrouted(client);
+    probeCache.isTransmissionMisrouted ??=
+      await isTransmissionMisrouted(client);
   }
 }
 

@@ -1,5 +1,5 @@
 import type { Pid } from '../pids/pid.types';
-import type { CarFindings } from './car-findings';
+import type { ProbeCache } from './probe-cache';
 import type { PollGroup } from './poll-plan.types';
 import { getPidIndexes, type PollTarget } from './poll-targets';
 import type { PidFault } from './sampling.types';
@@ -11,14 +11,14 @@ const RECOVERABLE_FAULT_KINDS: readonly PidFault['kind'][] = [
   'identifierConflict'
 ];
 
-function getFindingFault(pid: Pid, findings: CarFindings): PidFault | null {
+function getProbeFault(pid: Pid, probeCache: ProbeCache): PidFault | null {
   if (pid.mode === '3E') {
-    const result = findings.ramList?.result ?? { kind: 'noReply' };
+    const result = probeCache.ramList?.result ?? { kind: 'noReply' };
 
     return result.kind === 'uploaded' ? null : result;
   }
 
-  const { resultsByIdentifier } = findings.controllers[pid.controller];
+  const { resultsByIdentifier } = probeCache.controllers[pid.controller];
   const result = resultsByIdentifier.get(pid.identifierHex) ?? {
     kind: 'noReply'
   };
@@ -34,7 +34,7 @@ function getFindingFault(pid: Pid, findings: CarFindings): PidFault | null {
 
 export function findPlanFaults(
   pids: readonly Pid[],
-  findings: CarFindings,
+  probeCache: ProbeCache,
   groups: readonly PollGroup[],
   conflicts: ReadonlySet<PollTarget>
 ): Map<number, PidFault> {
@@ -49,7 +49,7 @@ export function findPlanFaults(
       return;
     }
 
-    const fault = getFindingFault(pid, findings);
+    const fault = getProbeFault(pid, probeCache);
 
     if (fault) {
       faultsByPidIndex.set(pidIndex, fault);

@@ -1,6 +1,6 @@
 import type { AdapterClient } from '../../protocol/adapter-client';
 import { CONTROLLERS, type Controller } from '../../protocol/controller';
-import type { CarFindings, ControllerFindings } from './car-findings';
+import type { ProbeCache, ControllerProbeCache } from './probe-cache';
 import type { PollPlan } from './poll-plan.types';
 
 /** The firmware's default. It slows polling while the radio is congested. */
@@ -10,14 +10,14 @@ const OVERSIZE_CODES = [0x13, 0x14];
 /** A marker and one PID. */
 const MIN_GROUP_SIZE = 2;
 
-/** Resolves to false after lowering `findings.maxGroupSize`. */
+/** Resolves to false after lowering `probeCache.maxGroupSize`. */
 async function uploadPollList(
   client: AdapterClient,
   plan: PollPlan,
   controller: Controller,
-  findings: ControllerFindings
+  probeCache: ControllerProbeCache
 ): Promise<boolean> {
-  let isSilent = findings.isSilent;
+  let isSilent = probeCache.isSilent;
 
   for (const { request, role, fields } of plan.cycles[controller].flat()) {
     // The adapter stores a request whether or not the controller answers it.
@@ -36,7 +36,7 @@ async function uploadPollList(
       role === 'verified' &&
       fields.length > MIN_GROUP_SIZE
     ) {
-      findings.maxGroupSize = fields.length - 1;
+      probeCache.maxGroupSize = fields.length - 1;
 
       return false;
     }
@@ -47,12 +47,12 @@ async function uploadPollList(
 
 /**
  * Fills the adapter's empty poll lists. Resolves to false when a controller
- * refused the size of a request: `findings` then gives a plan with smaller ones.
+ * refused the size of a request: `probeCache` then gives a plan with smaller ones.
  */
 export async function uploadPollPlan(
   client: AdapterClient,
   plan: PollPlan,
-  findings: CarFindings
+  probeCache: ProbeCache
 ): Promise<boolean> {
   client.sendCommand({
     kind: 'setDelay',
@@ -67,7 +67,12 @@ export async function uploadPollPlan(
 
   const results = await Promise.all(
     CONTROLLERS.map(controller =>
-      uploadPollList(client, plan, controller, findings.controllers[controller])
+      uploadPollList(
+        client,
+        plan,
+        controller,
+        probeCache.controllers[controller]
+      )
     )
   );
 

@@ -1,6 +1,6 @@
 import type { Controller } from '../../protocol/controller';
 import type { Pid } from '../pids/pid.types';
-import type { CarFindings } from './car-findings';
+import type { ProbeCache } from './probe-cache';
 import { findPlanFaults, hasUnmonitoredFailure } from './plan-faults';
 import { createReadGroups } from './poll-groups';
 import type { PollGroup, PollPlan } from './poll-plan.types';
@@ -34,9 +34,9 @@ const HEARTBEAT_TARGET: PollTarget = {
 
 function createRamListGroups(
   pids: readonly Pid[],
-  findings: CarFindings
+  probeCache: ProbeCache
 ): PollGroup[] {
-  const result = findings.ramList?.result;
+  const result = probeCache.ramList?.result;
   const fields = selectRamListPids(pids).map(pid => ({
     identifierHex: pid.identifierHex,
     byteLength: pid.byteLength,
@@ -61,10 +61,10 @@ function createRamListGroups(
 /** Decides what the adapter polls for `pids`, given what the probe found. */
 export function createPollPlan(
   { pids, intervalMs, stMinByte }: PollSettings,
-  findings: CarFindings
+  probeCache: ProbeCache
 ): PollPlan {
-  const { engine, transmission } = findings.controllers;
-  const ramListGroups = createRamListGroups(pids, findings);
+  const { engine, transmission } = probeCache.controllers;
+  const ramListGroups = createRamListGroups(pids, probeCache);
   const targets: TargetsByController = {
     engine: createPollTargets(pids, 'engine', engine),
     transmission: createPollTargets(pids, 'transmission', transmission)
@@ -74,7 +74,7 @@ export function createPollPlan(
     targets.engine.push(HEARTBEAT_TARGET);
   }
 
-  const conflicts = findConflicts(targets, findings);
+  const conflicts = findConflicts(targets, probeCache);
   const isPollable = (target: PollTarget): boolean => !conflicts.has(target);
   const pollableTargets: TargetsByController = {
     engine: targets.engine.filter(isPollable),
@@ -88,11 +88,11 @@ export function createPollPlan(
       ...createReadGroups(pollableTargets[controller], {
         controller,
         maxGroupSize: Math.min(
-          findings.controllers[controller].maxGroupSize,
+          probeCache.controllers[controller].maxGroupSize,
           getStMinGroupSizeLimit(stMinByte)
         ),
         sharedKeys: findSharedKeys(pollableTargets),
-        marker: findMarker(controller, allTargets, findings)
+        marker: findMarker(controller, allTargets, probeCache)
       })
     ].slice(0, MAX_POLL_LIST_LENGTH);
   }
@@ -104,7 +104,7 @@ export function createPollPlan(
     engine: createCycles(engineGroups),
     transmission: createCycles(transmissionGroups)
   };
-  const faultsByPidIndex = findPlanFaults(pids, findings, groups, conflicts);
+  const faultsByPidIndex = findPlanFaults(pids, probeCache, groups, conflicts);
 
   return {
     ...getPollTiming(cycles, intervalMs),

@@ -10,7 +10,7 @@ import {
 } from '../../protocol/outgoing-frames';
 import type { RamListEntry } from '../../protocol/uds';
 import type { Pid } from '../pids/pid.types';
-import type { ControllerFindings, ProbeResult } from './car-findings';
+import type { ControllerProbeCache, ProbeResult } from './probe-cache';
 import type { PollField, PollGroupRole } from './poll-plan.types';
 
 /** Leads a request that has no identifier unique to its controller. */
@@ -95,13 +95,13 @@ function getTargetRole(
 export function createPollTargets(
   pids: readonly Pid[],
   controller: Controller,
-  findings: ControllerFindings
+  probeCache: ControllerProbeCache
 ): PollTarget[] {
   return [...indexIdentifiers(pids, controller)].flatMap(
     ([identifierHex, candidateIndexes]) => {
-      const result = findings.resultsByIdentifier.get(identifierHex);
+      const result = probeCache.resultsByIdentifier.get(identifierHex);
       const role =
-        result && getTargetRole(identifierHex, result, findings.isSilent);
+        result && getTargetRole(identifierHex, result, probeCache.isSilent);
       const { byteLength } =
         result?.kind === 'length' ? result : pids[candidateIndexes[0]];
       const pidIndexes = candidateIndexes.filter(

@@ -4,7 +4,7 @@
  */
 import { CONTROLLERS, type Controller } from '../../protocol/controller';
 import { getIdentifierKey } from '../../protocol/uds';
-import type { CarFindings } from './car-findings';
+import type { ProbeCache } from './probe-cache';
 import type { PollField } from './poll-plan.types';
 import {
   isLongIdentifier,
@@ -22,11 +22,11 @@ function getTargetKey(target: PollTarget): number {
 export function findMarker(
   controller: Controller,
   allTargets: readonly PollTarget[],
-  findings: CarFindings
+  probeCache: ProbeCache
 ): PollField | null {
   const identifierHex = MARKER_IDENTIFIERS[controller];
   const result =
-    findings.controllers[controller].resultsByIdentifier.get(identifierHex);
+    probeCache.controllers[controller].resultsByIdentifier.get(identifierHex);
   const isInUse = allTargets.some(target =>
     target.identifierHex.startsWith(identifierHex)
   );
@@ -47,7 +47,7 @@ export function findSharedKeys(targets: TargetsByController): Set<number> {
 /** Returns the targets whose replies could be taken for another target's. */
 export function findConflicts(
   targets: TargetsByController,
-  findings: CarFindings
+  probeCache: ProbeCache
 ): Set<PollTarget> {
   const allTargets = [...targets.engine, ...targets.transmission];
   const sharedKeys = findSharedKeys(targets);
@@ -55,7 +55,7 @@ export function findConflicts(
     sharedKeys.has(getTargetKey(target));
   const isMarkerMissing = CONTROLLERS.some(
     controller =>
-      !findMarker(controller, allTargets, findings) &&
+      !findMarker(controller, allTargets, probeCache) &&
       targets[controller].some(
         target => target.role === 'verified' && isShared(target)
       )

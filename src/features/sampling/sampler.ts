@@ -6,10 +6,10 @@ import type { PidList } from '../pids/pid-list';
 import type { PreferencesStore } from '../preferences/preferences.store';
 import { createAdapterTimeline } from './adapter-timeline';
 import {
-  createCarFindings,
-  invalidateFindings,
-  type CarFindings
-} from './car-findings';
+  createProbeCache,
+  invalidateProbeCache,
+  type ProbeCache
+} from './probe-cache';
 import { isCarAnswering, probePids } from './car-probe';
 import { uploadPollPlan } from './poll-list-upload';
 import { createPollPlan } from './poll-plan';
@@ -55,22 +55,22 @@ export function createSampler({
   const toTimestampMs = createAdapterTimeline(clock);
   let recorderStatus: RecorderStatus = 'off';
 
-  /** Probes what `findings` lacks, fills the adapter's lists and polls them. */
+  /** Probes what `probeCache` lacks, fills the adapter's lists and polls them. */
   async function probeAndPoll(
     client: AdapterClient,
-    findings: CarFindings,
+    probeCache: ProbeCache,
     shouldReprobe: ReprobePolicy
   ): Promise<StreamEnd | { cause: 'transmissionMisrouted' }> {
     const settings = settingsSource.getSettings();
-    await probePids(client, settings.pids, findings);
+    await probePids(client, settings.pids, probeCache);
 
-    if (findings.isTransmissionMisrouted) {
+    if (probeCache.isTransmissionMisrouted) {
       return { cause: 'transmissionMisrouted' };
     }
 
-    const plan = createPollPlan(settings, findings);
+    const plan = createPollPlan(settings, probeCache);
     publisher.publishFaults(plan.pids, plan.faultsByPidIndex);
-    const isUploaded = await uploadPollPlan(client, plan, findings);
+    const isUploaded = await uploadPollPlan(client, plan, probeCache);
 
     if (!isUploaded || settingsSource.getSettings() !== settings) {
       return { cause: 'planOutdated' };
@@ -91,7 +91,7 @@ export function createSampler({
     client: AdapterClient,
     onCarAnswer: CarAnswerListener
   ): Promise<SamplingEnd> {
-    const findings = createCarFindings();
+    const probeCache = createProbeCache();
     const shouldReprobe = createReprobePolicy(clock, () => recorderStatus);
     let calibration: Calibration | null = null;
 
@@ -101,7 +101,7 @@ export function createSampler({
         onCarAnswer(calibration);
       }
 
-      const end = await probeAndPoll(client, findings, shouldReprobe);
+      const end = await probeAndPoll(client, probeCache, shouldReprobe);
       await client.stopPolling();
 
       switch (end.cause) {
@@ -110,7 +110,7 @@ export function createSampler({
         case 'transmissionMisrouted':
           return end.cause;
         case 'reprobe':
-          invalidateFindings(findings, end.health);
+          invalidateProbeCache(probeCache, end.health);
       }
     }
   }

@@ -4,7 +4,7 @@ import { createAdapterTimeline } from '../../../src/features/sampling/adapter-ti
 test.each([
   ['continues across the wrap', [0xffffffec, 0, 20], [0, 20, 40]],
   ['keeps replies that are stamped out of order', [100, 98, 120], [0, -2, 20]],
-  ['skips a lone wild reading', [100, 9e8, 140], [0, null, 40]],
+  ['skips a single outlier', [100, 9e8, 140], [0, null, 40]],
   ['keeps a confirmed gap', [100, 60_100, 60_140], [0, null, 60_040]]
 ])('the timeline %s', (_, uptimesMs, expectedMs) => {
   const toTimestampMs = createAdapterTimeline(createVirtualClock());

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { createCarFindings } from '../../../src/features/sampling/car-findings';
+import { createProbeCache } from '../../../src/features/sampling/probe-cache';
 import { createPollPlan } from '../../../src/features/sampling/poll-plan';
 import { MARKER_IDENTIFIERS } from '../../../src/features/sampling/poll-targets';
 import {
@@ -43,7 +43,7 @@ const dataArbitrary = fc.array(fc.constantFrom(0x10, 0x00, 0x01, 0x02), {
 });
 
 function createPlan(pids, { hasMarkers = true } = {}) {
-  const findings = createCarFindings();
+  const probeCache = createProbeCache();
   const markers = CONTROLLERS.map(controller => ({
     controller,
     identifierHex: MARKER_IDENTIFIERS[controller],
@@ -54,13 +54,13 @@ function createPlan(pids, { hasMarkers = true } = {}) {
     ...pids,
     ...(hasMarkers ? markers : [])
   ]) {
-    findings.controllers[controller].resultsByIdentifier.set(identifierHex, {
+    probeCache.controllers[controller].resultsByIdentifier.set(identifierHex, {
       kind: 'length',
       byteLength
     });
   }
 
-  return createPollPlan({ pids, intervalMs: 40, stMinByte: 0xf4 }, findings);
+  return createPollPlan({ pids, intervalMs: 40, stMinByte: 0xf4 }, probeCache);
 }
 
 function createReply(fields, data, omissionMask) {

@@ -11,7 +11,7 @@ const DEFAULT_GROUP_SIZES: Record<Controller, number> = {
 
 export type ProbeResult = { kind: 'length'; byteLength: number } | UdsFailure;
 
-export interface ControllerFindings {
+export interface ControllerProbeCache {
   resultsByIdentifier: Map<string, ProbeResult>;
   isSilent: boolean;
   /** The most identifiers that one request may hold. */
@@ -19,14 +19,16 @@ export interface ControllerFindings {
 }
 
 /** What the car has answered since it was last silent. Probing adds to it. */
-export interface CarFindings {
-  controllers: Record<Controller, ControllerFindings>;
+export interface ProbeCache {
+  controllers: Record<Controller, ControllerProbeCache>;
   ramList: { entriesKey: string; result: RamListUploadResult } | null;
   /** Null until the transmission has answered. */
   isTransmissionMisrouted: boolean | null;
 }
 
-function createControllerFindings(controller: Controller): ControllerFindings {
+function createControllerProbeCache(
+  controller: Controller
+): ControllerProbeCache {
   return {
     resultsByIdentifier: new Map(),
     isSilent: false,
@@ -34,11 +36,11 @@ function createControllerFindings(controller: Controller): ControllerFindings {
   };
 }
 
-export function createCarFindings(): CarFindings {
+export function createProbeCache(): ProbeCache {
   return {
     controllers: {
-      engine: createControllerFindings('engine'),
-      transmission: createControllerFindings('transmission')
+      engine: createControllerProbeCache('engine'),
+      transmission: createControllerProbeCache('transmission')
     },
     ramList: null,
     isTransmissionMisrouted: null
@@ -46,38 +48,38 @@ export function createCarFindings(): CarFindings {
 }
 
 /** Makes the next probe repeat every read of one controller that failed. */
-function clearFailedResults(findings: ControllerFindings): void {
-  findings.isSilent = false;
-  findings.resultsByIdentifier.forEach((result, identifierHex) => {
+function clearFailedResults(probeCache: ControllerProbeCache): void {
+  probeCache.isSilent = false;
+  probeCache.resultsByIdentifier.forEach((result, identifierHex) => {
     if (result.kind !== 'length') {
-      findings.resultsByIdentifier.delete(identifierHex);
+      probeCache.resultsByIdentifier.delete(identifierHex);
     }
   });
 }
 
-/** Removes from `findings` what `health` calls into question. */
-export function invalidateFindings(
-  findings: CarFindings,
+/** Removes from `probeCache` the results that `health` invalidates. */
+export function invalidateProbeCache(
+  probeCache: ProbeCache,
   health: StreamHealth
 ): void {
   for (const controller of CONTROLLERS) {
     // Probing a controller that is still silent would only cost timeouts.
     if (!health.silentControllers.includes(controller)) {
-      clearFailedResults(findings.controllers[controller]);
+      clearFailedResults(probeCache.controllers[controller]);
     }
   }
 
-  const ramListKind = findings.ramList?.result.kind;
+  const ramListKind = probeCache.ramList?.result.kind;
 
   if (ramListKind === 'noReply' || ramListKind === 'negativeResponse') {
-    findings.ramList = null;
+    probeCache.ramList = null;
   }
 
   for (const { group, fields } of health.failingGroups) {
-    const { resultsByIdentifier } = findings.controllers[group.controller];
+    const { resultsByIdentifier } = probeCache.controllers[group.controller];
 
     if (group.request.kind === 'pollRamList') {
-      findings.ramList = null;
+      probeCache.ramList = null;
     } else {
       fields.forEach(field => resultsByIdentifier.delete(field.identifierHex));
     }
