@@ -1,6 +1,5 @@
 @import 'tailwindcss/theme.css' layer(theme);
 @import 'tailwindcss/utilities.css' source('./src');
-@source './dev/panel';
 
 /* ThemeProvider sets these variables from src/theme/palette.ts, which Skia reads too. */
 @theme inline {

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { View } from 'react-native-css/components';
 import { Button } from '../../src/components/ui/button';
 import { ListRow } from '../../src/components/ui/list-row';
@@ -17,7 +18,6 @@ import {
 } from './panel-scripts';
 
 const BUTTON_GRID_CLASS_NAME = 'flex-row flex-wrap gap-2';
-const GRID_BUTTON_CLASS_NAME = 'grow basis-2/5';
 
 interface DevPanelProps {
   simulator: Simulator;
@@ -54,7 +54,7 @@ export function DevPanel({
         label={label}
         variant="secondary"
         size="small"
-        className={GRID_BUTTON_CLASS_NAME}
+        style={styles.gridButton}
         onPress={() => {
           setIsOpen(false);
           onPress();
@@ -69,9 +69,9 @@ export function DevPanel({
       <Pressable
         aria-label="Open simulator controls"
         onPress={() => setIsOpen(true)}
-        className="absolute top-1/2 right-0 h-20 w-4 items-end justify-center"
+        style={styles.handle}
       >
-        <View className="h-12 w-1.5 rounded-l-sm bg-warning" />
+        <View className="bg-warning" style={styles.handleMark} />
       </Pressable>
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Simulator">
         <View className={BUTTON_GRID_CLASS_NAME}>
@@ -113,3 +113,23 @@ export function DevPanel({
     </>
   );
 }
+
+// The stylesheet is compiled from src/ alone, so it lacks classes for these.
+const styles = StyleSheet.create({
+  gridButton: { flexGrow: 1, flexBasis: '40%' },
+  handle: {
+    position: 'absolute',
+    top: '50%',
+    right: 0,
+    width: 16,
+    height: 80,
+    alignItems: 'flex-end',
+    justifyContent: 'center'
+  },
+  handleMark: {
+    width: 6,
+    height: 48,
+    borderTopLeftRadius: 8,
+    borderBottomLeftRadius: 8
+  }
+});
