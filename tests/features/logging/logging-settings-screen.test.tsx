@@ -53,6 +53,16 @@ it('appends a condition from a variable chip', async () => {
   );
 });
 
+it('fills an empty equation with a trigger for pulls', async () => {
+  await renderLoggingSettings();
+
+  await pressButton('Log each pull automatically');
+
+  expect(screen.getByLabelText('Trigger equation')).toHaveDisplayValue(
+    'r>2000|d>70'
+  );
+});
+
 it('asks before unsaved changes are discarded', async () => {
   await renderLoggingSettings();
   await typeText('Sample interval', '100');

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Chip } from '../../../components/ui/chip';
 import { usePids } from '../../pids/pid-list.context';
+import { listTriggerPids } from '../trigger-suggestions';
 
 /** The variables that a trigger can use, one tap away. */
 export function VariableChips({
@@ -9,16 +10,17 @@ export function VariableChips({
 }: {
   onSelect: (variable: string) => void;
 }): ReactElement | null {
-  const enabledPids = usePids().filter(pid => pid.enabled);
+  const pids = usePids();
+  const triggerPids = useMemo(() => listTriggerPids(pids), [pids]);
 
-  if (enabledPids.length === 0) {
+  if (triggerPids.length === 0) {
     return null;
   }
 
   return (
     <FlatList
       horizontal
-      data={enabledPids}
+      data={triggerPids}
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
       style={styles.list}

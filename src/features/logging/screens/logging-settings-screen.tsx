@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import ZapIcon from 'lucide-react-native/icons/zap';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Button } from '../../../components/ui/button';
 import { FormTextField } from '../../../components/ui/form-text-field';
@@ -21,6 +22,7 @@ import {
   type LoggingConfig,
   type LoggingFormValues
 } from '../logging-form.schema';
+import { suggestPullEquation } from '../trigger-suggestions';
 
 const STOP_MODE_OPTIONS = [
   { value: 'onTriggerFalse', label: 'When the trigger fails' },
@@ -32,6 +34,8 @@ export function LoggingSettingsScreen({
 }: RootScreenProps<'LoggingSettings'>): ReactElement {
   const preferences = usePreferencesStore();
   const reportError = useErrorReporter();
+  const pids = usePids();
+  const pullEquation = useMemo(() => suggestPullEquation(pids), [pids]);
   const [isSaved, setIsSaved] = useState(false);
   const { control, formState, handleSubmit, setFocus, setValue } = useForm<
     LoggingFormValues,
@@ -40,7 +44,7 @@ export function LoggingSettingsScreen({
   >({
     mode: 'onTouched',
     defaultValues: createLoggingFormValues(preferences.store.getState()),
-    resolver: zodResolver(createLoggingFormSchema(usePids()))
+    resolver: zodResolver(createLoggingFormSchema(pids))
   });
   const [equation, stopMode, stMinText] = useWatch({
     control,
@@ -87,18 +91,31 @@ export function LoggingSettingsScreen({
           control={control}
           name="equation"
           label="Trigger equation"
-          placeholder="r>2500|p>70"
-          hint="Join conditions with |. All of them must hold, each in its PID’s own unit."
+          placeholder={pullEquation ?? undefined}
+          hint="Tap a PID below and type a number in its unit. Conditions joined with | must all hold."
           autoCapitalize="none"
         />
         <VariableChips onSelect={appendCondition} />
         <TriggerPreview equation={equation} />
+        {pullEquation !== null && equation.trim() === '' && (
+          <Button
+            label="Log each pull automatically"
+            variant="secondary"
+            icon={ZapIcon}
+            onPress={() =>
+              setValue('equation', pullEquation, {
+                shouldDirty: true,
+                shouldValidate: true
+              })
+            }
+          />
+        )}
         <FormTextField
           control={control}
           name="preRollRows"
           label="Pre-roll"
           unit="rows"
-          hint="Rows from just before the trigger that open the log."
+          hint="A log begins this many rows before the trigger is met."
           keyboardType="number-pad"
         />
       </Section>
