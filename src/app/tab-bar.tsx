@@ -3,11 +3,14 @@ import ChartLineIcon from 'lucide-react-native/icons/chart-line';
 import GaugeIcon from 'lucide-react-native/icons/gauge';
 import ListIcon from 'lucide-react-native/icons/list';
 import SettingsIcon from 'lucide-react-native/icons/settings';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native-css/components';
+import { CompactText } from '../components/ui/compact-text';
 import { Icon, type LucideIcon } from '../components/ui/icon';
 import { Pressable } from '../components/ui/pressable';
 import { Text } from '../components/ui/text';
+import { RecorderBadge } from '../features/dashboard/components/recorder-badge';
+import { WarningBanner } from '../features/dashboard/components/warning-banner';
 import { mergeClassNames } from '../lib/class-names';
 import type { TabParamList } from '../navigation/routes';
 
@@ -22,51 +25,80 @@ const TABS: readonly {
   { name: 'Settings', label: 'Settings', icon: SettingsIcon }
 ];
 
+/** Away from the Dashboard, it also shows warnings and the recorder's state. */
 export function TabBar({
   state,
   navigation,
   insets
 }: BottomTabBarProps): ReactElement {
   const selectedName = state.routes[state.index].name;
+  const isDashboardHidden = selectedName !== 'Dashboard';
 
   return (
-    <View
-      role="tablist"
-      className="flex-row rounded-t-xl bg-card"
-      style={{ paddingBottom: insets.bottom }}
-    >
-      {TABS.map(({ name, label, icon }) => {
-        const isSelected = name === selectedName;
-        const tone = isSelected ? 'accentText' : 'mutedForeground';
+    <CompactText>
+      <View>
+        {isDashboardHidden && <WarningBanner className="mx-4 mt-1 mb-2" />}
+        <View
+          role="tablist"
+          className="flex-row rounded-t-xl bg-card"
+          style={{ paddingBottom: insets.bottom }}
+        >
+          {TABS.map(({ name, ...tab }) => (
+            <TabButton
+              key={name}
+              isSelected={name === selectedName}
+              badge={
+                name === 'Dashboard' && isDashboardHidden && <RecorderBadge />
+              }
+              onPress={() => navigation.navigate(name)}
+              {...tab}
+            />
+          ))}
+        </View>
+      </View>
+    </CompactText>
+  );
+}
 
-        return (
-          <Pressable
-            key={name}
-            role="tab"
-            aria-label={label}
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
-            className="flex-1 items-center gap-1 pt-2.5 pb-2"
-          >
-            <View
-              className={mergeClassNames(
-                'h-8 w-14 items-center justify-center overflow-hidden rounded-lg',
-                isSelected && 'bg-accent-subtle'
-              )}
-            >
-              <Icon icon={icon} tone={tone} />
-            </View>
-            <Text
-              variant="caption"
-              tone={tone}
-              maxFontSizeMultiplier={1.2}
-              numberOfLines={1}
-            >
-              {label}
-            </Text>
-          </Pressable>
-        );
-      })}
-    </View>
+interface TabButtonProps {
+  label: string;
+  icon: LucideIcon;
+  isSelected: boolean;
+  badge: ReactNode;
+  onPress: () => void;
+}
+
+function TabButton({
+  label,
+  icon,
+  isSelected,
+  badge,
+  onPress
+}: TabButtonProps): ReactElement {
+  const tone = isSelected ? 'accentText' : 'mutedForeground';
+
+  return (
+    <Pressable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      className="flex-1 items-center gap-1 pt-2.5 pb-2"
+    >
+      <View
+        className={mergeClassNames(
+          'h-8 w-14 items-center justify-center overflow-hidden rounded-lg',
+          isSelected && 'bg-accent-subtle'
+        )}
+      >
+        <Icon icon={icon} tone={tone} />
+      </View>
+      <Text variant="caption" tone={tone} numberOfLines={1}>
+        {label}
+      </Text>
+      <View className="absolute top-1 -right-4 left-1/2 items-start pl-1.5">
+        {badge}
+      </View>
+    </Pressable>
   );
 }

@@ -19,6 +19,3 @@ export const FONT_FAMILIES = {
 } as const satisfies Record<string, keyof typeof FONT_ASSETS>;
 
 export type FontWeight = keyof typeof FONT_FAMILIES;
-
-/** The largest system text scale that the layouts are designed for. */
-export const MAX_FONT_SCALE = 1.6;

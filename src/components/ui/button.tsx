@@ -6,6 +6,7 @@ import { usePalette } from '../../theme/theme-provider';
 import { Icon, type LucideIcon } from './icon';
 import { Pressable } from './pressable';
 import { Text, type Tone } from './text';
+import { useIsTextLarge } from './use-is-text-large';
 
 const getButtonClassName = cva(
   'flex-row items-center justify-center gap-2 rounded-lg border py-2',
@@ -60,6 +61,7 @@ export function Button({
   ...props
 }: ButtonProps): ReactElement {
   const palette = usePalette();
+  const isTextLarge = useIsTextLarge();
   const tone = VARIANT_TONES[variant];
 
   return (
@@ -74,7 +76,9 @@ export function Button({
       {...props}
     >
       {isLoading && <ActivityIndicator color={palette[tone]} />}
-      {!isLoading && icon && <Icon icon={icon} tone={tone} size={18} />}
+      {!isLoading && !isTextLarge && icon && (
+        <Icon icon={icon} tone={tone} size={18} />
+      )}
       <Text
         tone={tone}
         weight="semiBold"

@@ -12,7 +12,8 @@ import {
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { View } from 'react-native-css/components';
 import { mergeClassNames } from '../../lib/class-names';
-import { FONT_FAMILIES, MAX_FONT_SCALE } from '../../theme/fonts';
+import { MAX_FONT_SCALE } from '../../theme/font-scale';
+import { FONT_FAMILIES } from '../../theme/fonts';
 import { usePalette } from '../../theme/theme-provider';
 
 type NativeInputProps = TextInputProps & { ref?: Ref<TextInput> };

@@ -1,6 +1,7 @@
 import ArrowLeftIcon from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native-css/components';
+import { CompactText } from './compact-text';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
@@ -18,25 +19,29 @@ export function ScreenHeader({
   children
 }: ScreenHeaderProps): ReactElement {
   return (
-    <View
-      className={
-        onBack
-          ? 'min-h-14 flex-row items-center px-1'
-          : 'min-h-16 flex-row items-center pt-1 pr-1 pl-4'
-      }
-    >
-      {onBack && (
-        <IconButton label="Back" icon={ArrowLeftIcon} onPress={onBack} />
-      )}
-      <Text
-        variant={onBack ? 'title' : 'display'}
-        role="heading"
-        numberOfLines={1}
-        className="flex-1"
+    <CompactText>
+      <View
+        className={
+          onBack
+            ? 'min-h-14 flex-row items-center px-1'
+            : 'min-h-16 flex-row items-center pt-1 pr-1 pl-4'
+        }
       >
-        {title}
-      </Text>
-      {children}
-    </View>
+        {onBack && (
+          <IconButton label="Back" icon={ArrowLeftIcon} onPress={onBack} />
+        )}
+        <Text
+          variant={onBack ? 'title' : 'display'}
+          role="heading"
+          numberOfLines={1}
+          // The large title is above every enlarged size already.
+          allowFontScaling={onBack !== undefined}
+          className="flex-1"
+        >
+          {title}
+        </Text>
+        {children}
+      </View>
+    </CompactText>
   );
 }

@@ -4,6 +4,7 @@ import { mergeClassNames } from '../../lib/class-names';
 import { playSelectionHaptic } from '../../lib/haptics';
 import { Pressable } from './pressable';
 import { Text } from './text';
+import { useIsTextLarge } from './use-is-text-large';
 
 interface SegmentedControlProps<Value extends string> {
   /** Names the group for screen readers. */
@@ -19,11 +20,16 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange
 }: SegmentedControlProps<Value>): ReactElement {
+  const isTextLarge = useIsTextLarge();
+
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      className="flex-row rounded-md bg-muted p-0.5"
+      className={mergeClassNames(
+        'flex-row rounded-md bg-muted p-0.5',
+        isTextLarge && 'flex-wrap'
+      )}
     >
       {options.map(option => {
         const isSelected = option.value === value;

@@ -1,13 +1,10 @@
 import { cva, type VariantProps } from 'class-variance-authority';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { TextProps as NativeTextProps } from 'react-native';
 import { Text as StyledText } from 'react-native-css/components';
 import { mergeClassNames } from '../../lib/class-names';
-import {
-  FONT_FAMILIES,
-  MAX_FONT_SCALE,
-  type FontWeight
-} from '../../theme/fonts';
+import { FONT_FAMILIES, type FontWeight } from '../../theme/fonts';
+import { useMaxFontScale } from './compact-text';
 
 const getTextClassName = cva('', {
   variants: {
@@ -53,6 +50,13 @@ const VARIANT_METRICS: Record<
   overline: { weight: 'medium', lineHeight: 16, letterSpacing: 0.6 }
 };
 
+/** The typeface's space is too narrow to set a middle dot apart from its neighbours. */
+function widenSeparators(children: ReactNode): ReactNode {
+  return typeof children === 'string'
+    ? children.replaceAll(' · ', '\u00A0\u00A0·\u00A0 ')
+    : children;
+}
+
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: Tone;
@@ -68,13 +72,15 @@ export function Text({
   isTabular = false,
   className,
   style,
+  children,
   ...props
 }: TextProps): ReactElement {
+  const maxFontScale = useMaxFontScale();
   const { weight: defaultWeight, ...metrics } = VARIANT_METRICS[variant];
 
   return (
     <StyledText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       className={mergeClassNames(
         getTextClassName({ variant, tone }),
         className
@@ -88,6 +94,8 @@ export function Text({
         style
       ]}
       {...props}
-    />
+    >
+      {widenSeparators(children)}
+    </StyledText>
   );
 }

@@ -20,7 +20,7 @@ describe('the first launch', () => {
     const content = readFileSync('tests/fixtures/csv/pids-clean.csv');
 
     phone.files.pickerFile = { name: 'pids.csv', content };
-    await pressButton('Import a list');
+    await pressButton('Import CSV');
     await pressButton(/5 PIDs$/);
 
     expect(getGaugeNames()).toEqual(['Engine Speed', 'Intake Temp']);

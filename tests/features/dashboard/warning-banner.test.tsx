@@ -40,6 +40,19 @@ describe('a value past its limit', () => {
     ).toBeOnTheScreen();
   });
 
+  it.each(['PIDs', 'Logs', 'Settings'])(
+    'is named on the %s tab',
+    async tabName => {
+      await renderAfterKnock();
+
+      await openTab(tabName);
+
+      expect(
+        screen.getByRole('button', { name: BANNER_LABEL })
+      ).toBeOnTheScreen();
+    }
+  );
+
   it('is named in Quick View', async () => {
     await renderAfterKnock();
 

@@ -6,6 +6,7 @@ import { View } from 'react-native-css/components';
 import { Icon } from '../../../components/ui/icon';
 import { Pressable } from '../../../components/ui/pressable';
 import { Text } from '../../../components/ui/text';
+import { useIsTextLarge } from '../../../components/ui/use-is-text-large';
 import { usePalette } from '../../../theme/theme-provider';
 import { SignalStrength } from './signal-strength';
 
@@ -25,6 +26,7 @@ export function AdapterRow({
   onPress
 }: AdapterRowProps): ReactElement {
   const palette = usePalette();
+  const isTextLarge = useIsTextLarge();
   const subtitle = isConnecting ? 'Connecting…' : description;
   const signalText = rssi === null ? '' : `, signal ${rssi} dBm`;
 
@@ -35,13 +37,15 @@ export function AdapterRow({
       onPress={onPress}
       className="min-h-16 flex-row items-center gap-3 border-b border-border py-2"
     >
-      <View className="h-10 w-10 items-center justify-center rounded-sm bg-muted">
-        {isConnecting ? (
-          <ActivityIndicator color={palette.accentText} />
-        ) : (
-          <Icon icon={BluetoothIcon} tone="accentText" />
-        )}
-      </View>
+      {!isTextLarge && (
+        <View className="h-10 w-10 items-center justify-center rounded-md bg-muted">
+          {isConnecting ? (
+            <ActivityIndicator color={palette.accentText} />
+          ) : (
+            <Icon icon={BluetoothIcon} tone="accentText" />
+          )}
+        </View>
+      )}
       <View className="flex-1">
         <Text weight="medium" numberOfLines={2}>
           {name}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native-css/components';
 import { Text } from '../../../components/ui/text';
+import { MAX_COMPACT_FONT_SCALE } from '../../../theme/font-scale';
 
 const BARS = [
   { minRssi: -Infinity, height: 5 },
@@ -21,7 +22,12 @@ export function SignalStrength({ rssi }: { rssi: number }): ReactElement {
           />
         ))}
       </View>
-      <Text variant="caption" tone="mutedForeground" isTabular>
+      <Text
+        variant="caption"
+        tone="mutedForeground"
+        isTabular
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {`${rssi} dBm`}
       </Text>
     </View>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native-css/components';
+import { CompactText } from '../../../components/ui/compact-text';
 import type { GaugeTab } from '../gauge-tabs';
 import { LogButton } from './log-button';
 import { PatchNotice } from './patch-notice';
@@ -16,7 +17,7 @@ import { WarningBanner } from './warning-banner';
  */
 export function DashboardFooter({ tab }: { tab: GaugeTab }): ReactElement {
   return (
-    <>
+    <CompactText>
       <ScrollView
         className="max-h-1/3 shrink-0 grow-0"
         contentContainerClassName="gap-2 px-4 pt-1"
@@ -35,6 +36,6 @@ export function DashboardFooter({ tab }: { tab: GaugeTab }): ReactElement {
           <LogButton />
         </View>
       </View>
-    </>
+    </CompactText>
   );
 }

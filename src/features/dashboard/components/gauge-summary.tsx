@@ -5,6 +5,7 @@ import { Icon } from '../../../components/ui/icon';
 import { Text, type Tone } from '../../../components/ui/text';
 import { getDecimalPlaces } from '../../../lib/channel';
 import { formatReading } from '../../../lib/format';
+import { MAX_COMPACT_FONT_SCALE } from '../../../theme/font-scale';
 import { describeReading } from '../../gauges/gauge-label';
 import { unpackReading, type Reading } from '../../gauges/reading';
 import type { DisplayGauge } from '../display-gauge';
@@ -83,7 +84,7 @@ const SummaryRow = memo(function SummaryRow({
           weight="bold"
           tone={fault ? 'warning' : tone}
           isTabular
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
           {fault?.title ?? valueText}
         </Text>
@@ -91,7 +92,7 @@ const SummaryRow = memo(function SummaryRow({
           variant="caption"
           tone="mutedForeground"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           className="w-11"
         >
           {fault ? '' : channel.unit}

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native-css/components';
-import { Text } from '../../../components/ui/text';
-import { mergeClassNames } from '../../../lib/class-names';
+import {
+  StatusLabel,
+  type StatusTone
+} from '../../../components/ui/status-label';
 import type { LinkStatus } from '../link-status';
 
-const DOT_CLASS_NAMES: Record<LinkStatus, string> = {
-  live: 'bg-success',
-  adapterLost: 'bg-warning',
-  ignitionOff: 'bg-warning',
-  connecting: 'bg-accent-text',
-  disconnected: 'bg-muted-foreground'
+const LINK_STATUS_TONES: Record<LinkStatus, StatusTone> = {
+  live: 'success',
+  adapterLost: 'warning',
+  ignitionOff: 'warning',
+  connecting: 'accentText',
+  disconnected: 'mutedForeground'
 };
 
 interface LinkIndicatorProps {
@@ -21,23 +22,5 @@ export function LinkIndicator({
   status,
   label
 }: LinkIndicatorProps): ReactElement {
-  return (
-    <View className="flex-row items-center gap-1.5">
-      <View
-        className={mergeClassNames(
-          'h-2 w-2 rounded-full',
-          DOT_CLASS_NAMES[status]
-        )}
-      />
-      <Text
-        variant="label"
-        tone="mutedForeground"
-        weight="medium"
-        isTabular
-        maxFontSizeMultiplier={1.2}
-      >
-        {label}
-      </Text>
-    </View>
-  );
+  return <StatusLabel tone={LINK_STATUS_TONES[status]} label={label} />;
 }

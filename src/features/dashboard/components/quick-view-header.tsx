@@ -27,7 +27,6 @@ export function QuickViewHeader(): ReactElement {
         weight="semiBold"
         tone={RECORDER_TONES[recorder.status]}
         isTabular
-        maxFontSizeMultiplier={1.2}
       >
         {recorder.label}
       </Text>

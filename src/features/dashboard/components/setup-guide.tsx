@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import BluetoothIcon from 'lucide-react-native/icons/bluetooth';
-import FileUpIcon from 'lucide-react-native/icons/file-up';
+import DownloadIcon from 'lucide-react-native/icons/download';
 import ListPlusIcon from 'lucide-react-native/icons/list-plus';
 import PlusIcon from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
@@ -69,14 +69,14 @@ function PidStep({ onImport }: SetupGuideProps): ReactElement {
       />
       <View className="flex-row flex-wrap gap-2">
         <Button
-          label="Import a list"
+          label="Import CSV"
           variant="secondary"
-          icon={FileUpIcon}
+          icon={DownloadIcon}
           className="grow px-2"
           onPress={onImport}
         />
         <Button
-          label="Add a PID"
+          label="Add PID"
           variant="secondary"
           icon={PlusIcon}
           className="grow px-2"

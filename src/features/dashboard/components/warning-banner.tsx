@@ -5,6 +5,7 @@ import { View } from 'react-native-css/components';
 import { Icon } from '../../../components/ui/icon';
 import { Pressable } from '../../../components/ui/pressable';
 import { Text } from '../../../components/ui/text';
+import { mergeClassNames } from '../../../lib/class-names';
 import { formatCount } from '../../../lib/format';
 import { useWarningLines, type WarningLine } from '../hooks/use-warning-lines';
 import { useLiveValues } from '../live-values.context';
@@ -16,7 +17,11 @@ function joinLines(lines: readonly WarningLine[]): string {
 }
 
 /** Names each gauge that passed a limit, with its worst value. A tap dismisses it. */
-export function WarningBanner(): ReactElement | null {
+export function WarningBanner({
+  className
+}: {
+  className?: string;
+}): ReactElement | null {
   const { warnings } = useLiveValues();
   const lines = useWarningLines();
   const hiddenLineCount = lines.length - MAX_BANNER_LINE_COUNT;
@@ -29,7 +34,10 @@ export function WarningBanner(): ReactElement | null {
     <Pressable
       aria-label={`Warning: ${joinLines(lines)}`}
       accessibilityHint="Dismisses the warning."
-      className="min-h-12 flex-row items-center gap-3 rounded-md border border-danger-border bg-danger-subtle px-3 py-2"
+      className={mergeClassNames(
+        'min-h-12 flex-row items-center gap-3 rounded-md border border-danger-border bg-danger-subtle px-3 py-2',
+        className
+      )}
       onPress={warnings.dismissAll}
     >
       <Icon icon={TriangleAlertIcon} tone="danger" />
@@ -71,7 +79,6 @@ export function CompactWarningBanner(): ReactElement | null {
         tone="danger"
         isTabular
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
         className="shrink"
       >
         {joinLines([...lines].reverse())}

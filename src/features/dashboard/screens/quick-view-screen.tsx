@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native-css/components';
+import { CompactText } from '../../../components/ui/compact-text';
 import { Screen } from '../../../components/ui/screen';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { useOrientation } from '../../../platform/use-orientation';
@@ -29,7 +30,9 @@ export function QuickViewScreen({
         className="flex-1 px-2 pb-2"
         onPress={() => navigation.goBack()}
       >
-        <QuickViewHeader />
+        <CompactText>
+          <QuickViewHeader />
+        </CompactText>
         <QuickViewGrid tab={tab} onPress={() => navigation.goBack()} />
       </Pressable>
     </Screen>

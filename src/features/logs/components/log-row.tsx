@@ -9,6 +9,7 @@ import { ActionMenu } from '../../../components/ui/action-menu';
 import { Icon } from '../../../components/ui/icon';
 import { Pressable } from '../../../components/ui/pressable';
 import { Text } from '../../../components/ui/text';
+import { useIsTextLarge } from '../../../components/ui/use-is-text-large';
 import { formatLogSize, formatLogTime, getLogTitle } from '../log-format';
 import type { LogSummary } from '../log.types';
 import { LogStateBadge } from './log-state-badge';
@@ -30,15 +31,19 @@ function formatDetails(summary: LogSummary): string {
 }
 
 function LogOverview({ summary }: { summary: LogSummary }): ReactElement {
+  const isTextLarge = useIsTextLarge();
+
   return (
     <>
-      <View className="h-10 w-10 items-center justify-center rounded-md bg-muted">
-        <Icon
-          icon={summary.source === 'imported' ? DownloadIcon : ChartLineIcon}
-          tone="mutedForeground"
-          size={18}
-        />
-      </View>
+      {!isTextLarge && (
+        <View className="h-10 w-10 items-center justify-center rounded-md bg-muted">
+          <Icon
+            icon={summary.source === 'imported' ? DownloadIcon : ChartLineIcon}
+            tone="mutedForeground"
+            size={18}
+          />
+        </View>
+      )}
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
           <Text weight="medium" numberOfLines={2} className="shrink">

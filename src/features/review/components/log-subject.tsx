@@ -56,7 +56,7 @@ export function LogSubject({
           <Icon icon={PencilIcon} tone="mutedForeground" size={15} />
         </View>
         <Text variant="label" tone="mutedForeground">
-          {formatLogDate(summary.startedAt, nowMs)} · {formatLogSize(summary)}
+          {`${formatLogDate(summary.startedAt, nowMs)} · ${formatLogSize(summary)}`}
         </Text>
       </Pressable>
       {calibration !== null && <FactLine icon={CpuIcon} text={calibration} />}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native-css/components';
 import { Icon } from '../../../../components/ui/icon';
 import { Text } from '../../../../components/ui/text';
+import { MAX_COMPACT_FONT_SCALE } from '../../../../theme/font-scale';
 import { describePid } from '../../describe-pid';
 import type { Pid } from '../../pid.types';
 import { parseTabField } from '../../tab-field';
@@ -43,7 +44,12 @@ export function PidSummary({
   return (
     <>
       <View className="min-h-8 min-w-10 items-center justify-center rounded-sm bg-muted px-1">
-        <Text variant="label" weight="semiBold" tone={tone}>
+        <Text
+          variant="label"
+          weight="semiBold"
+          tone={tone}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {pid.variable}
         </Text>
       </View>
@@ -65,7 +71,7 @@ export function PidSummary({
           variant="caption"
           weight="regular"
           tone="mutedForeground"
-          numberOfLines={3}
+          numberOfLines={4}
         >
           {describePid(pid)}
         </Text>
