@@ -17,6 +17,8 @@ const READOUT_ROW_HEIGHT = 20;
 const LANE_MARGIN = 6;
 /** From this width, at a font scale of 1, a readout row holds four series. */
 const WIDE_READOUT_WIDTH = 560;
+/** Below this width, two series in a row would lose their names. */
+const NARROW_READOUT_WIDTH = 240;
 /** Bounds of a plot's height, as fractions of the preferred height. */
 const PLOT_HEIGHT_FRACTIONS: Interval = { min: 0.2, max: 0.9 };
 
@@ -58,13 +60,21 @@ function getMaxAxisLabelLength(lanes: readonly ChartLane[]): number {
   return Math.max(MIN_AXIS_LABEL_LENGTH, ...labelLengths);
 }
 
+function getSeriesPerReadoutRow(unscaledWidth: number): number {
+  if (unscaledWidth < NARROW_READOUT_WIDTH) {
+    return 1;
+  }
+
+  return unscaledWidth < WIDE_READOUT_WIDTH ? 2 : 4;
+}
+
 export function computeChartLayout(
   lanes: readonly ChartLane[],
   { width, preferredHeight, fontScale }: ChartSize
 ): ChartLayout {
   const axisFontSize = AXIS_FONT_SIZE * fontScale;
   const readoutRowHeight = Math.ceil(READOUT_ROW_HEIGHT * fontScale);
-  const seriesPerReadoutRow = width / fontScale < WIDE_READOUT_WIDTH ? 2 : 4;
+  const seriesPerReadoutRow = getSeriesPerReadoutRow(width / fontScale);
   const readoutHeights = lanes.map(
     ({ series }) =>
       Math.ceil(series.length / seriesPerReadoutRow) * readoutRowHeight
