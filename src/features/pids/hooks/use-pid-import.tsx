@@ -53,11 +53,11 @@ export function usePidImport(): PidImport {
       )}
       {errorMessage !== null && (
         <Dialog
-          title="Nothing was imported"
+          title="PIDs not imported"
           message={errorMessage}
           onDismiss={() => setErrorMessage(null)}
         >
-          <Button label="OK" onPress={() => setErrorMessage(null)} />
+          <Button label="OK" variant="secondary" onPress={() => setErrorMessage(null)} />
         </Dialog>
       )}
     </>
