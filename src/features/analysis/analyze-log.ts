@@ -25,7 +25,12 @@ import {
   MIN_PULL_DURATION_MS,
   type PullSignals
 } from './find-pulls';
-import { readKnockSeries, readRoleSeries, type Series } from './role-series';
+import {
+  maskNonPositive,
+  readKnockSeries,
+  readRoleSeries,
+  type Series
+} from './role-series';
 
 const SEVERITY_ORDER: readonly FindingSeverity[] = [
   'danger',
@@ -97,13 +102,13 @@ export async function analyzeLog(
     return {
       roles,
       pulls: [],
-      noPullsReason: `No ${missingName} channel was recognised, so pulls cannot be found.`
+      noPullsReason: `No ${missingName} PID was recognised, so pulls cannot be found.`
     };
   }
 
   const signals = {
     timesMs: columns.timesMs,
-    rpms: engineSpeed.values,
+    rpms: maskNonPositive(engineSpeed.values),
     pedalPercents: pedal.values,
     gear: await readRoleSeries(columns, roles, 'gear')
   };

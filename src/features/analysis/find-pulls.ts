@@ -1,6 +1,6 @@
 import type { Pull } from './analysis.types';
 import { sliceRows, type RowRange, type Series } from './role-series';
-import { getMax, getMedian, getMin } from './statistics';
+import { getMax, getMedian, getMin, isAtLeast } from './statistics';
 
 export const FULL_PEDAL_PERCENT = 90;
 export const MIN_PULL_DURATION_MS = 1000;
@@ -19,12 +19,12 @@ export interface PullSignals {
   gear: Series | null;
 }
 
-/** Finds the stretches of full pedal in one gear, with short dips joined. */
-function findStretches(signals: PullSignals): RowRange[] {
+/** Finds the segments of full pedal in one gear, with short dips joined. */
+function findSegments(signals: PullSignals): RowRange[] {
   const { timesMs, rpms, pedalPercents, gear } = signals;
-  const stretches: RowRange[] = [];
-  let stretch: RowRange | null = null;
-  let stretchGear = NaN;
+  const segments: RowRange[] = [];
+  let segment: RowRange | null = null;
+  let segmentGear = NaN;
   let peakRpm = 0;
 
   for (let rowIndex = 0; rowIndex < timesMs.length; rowIndex++) {
@@ -35,23 +35,23 @@ function findStretches(signals: PullSignals): RowRange[] {
     }
 
     const rowGear = gear ? gear.values[rowIndex] : NaN;
-    const hasShifted = Number.isNaN(rowGear - stretchGear)
+    const hasShifted = Number.isNaN(rowGear - segmentGear)
       ? rpm < peakRpm - SHIFT_DROP_RPM
-      : rowGear !== stretchGear;
+      : rowGear !== segmentGear;
 
-    if (!stretch || hasShifted || !isJoined(timesMs, stretch, rowIndex)) {
-      stretch = { startRowIndex: rowIndex, endRowIndex: rowIndex };
-      stretches.push(stretch);
-      stretchGear = NaN;
+    if (!segment || hasShifted || !isJoined(timesMs, segment, rowIndex)) {
+      segment = { startRowIndex: rowIndex, endRowIndex: rowIndex };
+      segments.push(segment);
+      segmentGear = NaN;
       peakRpm = rpm;
     }
 
-    stretch.endRowIndex = rowIndex;
-    stretchGear = Number.isNaN(rowGear) ? stretchGear : rowGear;
+    segment.endRowIndex = rowIndex;
+    segmentGear = Number.isNaN(rowGear) ? segmentGear : rowGear;
     peakRpm = Math.max(peakRpm, rpm);
   }
 
-  return stretches;
+  return segments;
 }
 
 function isJoined(
@@ -66,11 +66,11 @@ function isJoined(
 }
 
 /** Finds the rows between which the engine speed climbs most. */
-function findClimb(rpms: Float64Array, stretch: RowRange): RowRange {
-  let troughIndex = stretch.startRowIndex;
+function findClimb(rpms: Float64Array, segment: RowRange): RowRange {
+  let troughIndex = segment.startRowIndex;
   let climb = { startRowIndex: troughIndex, endRowIndex: troughIndex };
 
-  for (let index = troughIndex; index <= stretch.endRowIndex; index++) {
+  for (let index = troughIndex; index <= segment.endRowIndex; index++) {
     if (rpms[index] < rpms[troughIndex]) {
       troughIndex = index;
     } else if (rpms[index] - rpms[troughIndex] > getClimbRpm(rpms, climb)) {
@@ -86,23 +86,23 @@ function getClimbRpm(rpms: Float64Array, range: RowRange): number {
 }
 
 /**
- * A gear channel changes before or after the shift itself, so a stretch can
+ * A gear channel changes before or after the shift itself, so a segment can
  * start or end with the engine speed falling. Those rows are cut off.
  */
 function trimShifts(
   rpms: Float64Array,
-  stretch: RowRange,
+  segment: RowRange,
   climb: RowRange
 ): RowRange {
-  const head = { ...stretch, endRowIndex: climb.startRowIndex };
-  const tail = { ...stretch, startRowIndex: climb.endRowIndex };
+  const head = { ...segment, endRowIndex: climb.startRowIndex };
+  const tail = { ...segment, startRowIndex: climb.endRowIndex };
   const hasDrop = (range: RowRange): boolean =>
     getMax(sliceRows(rpms, range)) - getMin(sliceRows(rpms, range)) >
     SHIFT_DROP_RPM / 2;
 
   return {
-    startRowIndex: (hasDrop(head) ? climb : stretch).startRowIndex,
-    endRowIndex: (hasDrop(tail) ? climb : stretch).endRowIndex
+    startRowIndex: (hasDrop(head) ? climb : segment).startRowIndex,
+    endRowIndex: (hasDrop(tail) ? climb : segment).endRowIndex
   };
 }
 
@@ -125,14 +125,14 @@ function getCertainGear(gear: Series | null, range: RowRange): number | null {
 export function findPulls(signals: PullSignals): Pull[] {
   const { timesMs, rpms, gear } = signals;
 
-  return findStretches(signals).flatMap(stretch => {
-    const climb = findClimb(rpms, stretch);
+  return findSegments(signals).flatMap(segment => {
+    const climb = findClimb(rpms, segment);
 
-    if (getClimbRpm(rpms, climb) < MIN_PULL_CLIMB_RPM) {
+    if (!isAtLeast(getClimbRpm(rpms, climb), MIN_PULL_CLIMB_RPM)) {
       return [];
     }
 
-    const range = trimShifts(rpms, stretch, climb);
+    const range = trimShifts(rpms, segment, climb);
     const pull = {
       ...range,
       startMs: timesMs[range.startRowIndex],
@@ -142,6 +142,8 @@ export function findPulls(signals: PullSignals): Pull[] {
       endRpm: rpms[range.endRowIndex]
     };
 
-    return pull.endMs - pull.startMs >= MIN_PULL_DURATION_MS ? [pull] : [];
+    return isAtLeast(pull.endMs - pull.startMs, MIN_PULL_DURATION_MS)
+      ? [pull]
+      : [];
   });
 }

@@ -6,7 +6,8 @@ export interface RolePattern {
   unit?: RegExp;
 }
 
-const ANGLE_UNIT = /^(|°.*|º|deg.*|crk?|ca|kw)$/i;
+/** A log made with a list that holds "Â°" has that unit too. */
+const ANGLE_UNIT = /^(|.*[°º].*|deg.*|crk?|ca|kw)$/i;
 const PRESSURE_UNIT = /^(|[hkm]?pa|m?bar|psi[ag]?)$/i;
 
 export const ENGINE_SPEED_PATTERN: RolePattern = {

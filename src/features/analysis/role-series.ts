@@ -10,6 +10,7 @@ const STOICHIOMETRIC_AIR_FUEL_RATIO = 14.7;
 const MIN_AIR_FUEL_RATIO = 5;
 const ABSOLUTE_PRESSURE_PATTERN =
   /\b(put|map|abs|absolute|manifold|charge|psia)\b/i;
+const GAUGE_PRESSURE_PATTERN = /\b(gauge|rel|relative|psig)\b/i;
 
 /** A channel with its value in every row of the log. */
 export interface Series {
@@ -71,9 +72,17 @@ export function sliceRowsInUnit(
   );
 }
 
+/**
+ * For a quantity that is always positive in a running engine. Zero is what a
+ * logger writes before its first reading, or reads from an unused address.
+ */
+export function maskNonPositive(values: Float64Array): Float64Array {
+  return values.map(value => (value > 0 ? value : NaN));
+}
+
 /** Tells an air-fuel ratio from lambda by size, since names and units vary. */
 export function getLambdaScale(values: Float64Array): number {
-  return getMedian(values) > MIN_AIR_FUEL_RATIO
+  return getMedian(maskNonPositive(values)) > MIN_AIR_FUEL_RATIO
     ? STOICHIOMETRIC_AIR_FUEL_RATIO
     : 1;
 }
@@ -81,10 +90,14 @@ export function getLambdaScale(values: Float64Array): number {
 export function convertToLambda(values: Float64Array): Float64Array {
   const scale = getLambdaScale(values);
 
-  return values.map(value => value / scale);
+  return maskNonPositive(values).map(value => value / scale);
 }
 
 /** True when the pressure includes the atmosphere, as PUT and MAP do. */
 export function isAbsolutePressure({ name, unit }: Channel): boolean {
-  return ABSOLUTE_PRESSURE_PATTERN.test(`${name.replace(/_/g, ' ')} ${unit}`);
+  const label = `${name.replace(/_/g, ' ')} ${unit}`;
+
+  return (
+    ABSOLUTE_PRESSURE_PATTERN.test(label) && !GAUGE_PRESSURE_PATTERN.test(label)
+  );
 }

@@ -1,4 +1,11 @@
-// Each function ignores unread values, and gives NaN when none was read.
+// Each statistic ignores unread values, and gives NaN when none was read.
+
+const ROUNDING_EPSILON = 1e-6;
+
+/** Ignores binary rounding: 0.85 - 0.8 is just under 0.05. False for NaN. */
+export function isAtLeast(value: number, threshold: number): boolean {
+  return value >= threshold - ROUNDING_EPSILON;
+}
 
 function getReadValues(values: Float64Array): Float64Array {
   return values.filter(value => !Number.isNaN(value));

@@ -31,6 +31,7 @@ test.each([
   ['lambda', 'AFR (AFR)'],
   ['knock', 'Knock Retard Cylinder 3 (deg)'],
   ['knock', 'Knock Avg (°)'],
+  ['knock', 'Knock Cyl 1 (Â°)'],
   ['ignition', 'Ign Timing Avg (°)'],
   ['intakeTemperature', 'Intake Air Temp (°F)'],
   ['fuelPressure', 'Rail Pressure (bar)']

@@ -115,6 +115,16 @@ test.each([
   }
 );
 
+test('a climb of 1,000 rpm counts despite binary rounding', async () => {
+  expect(
+    await findSpans({ [RPM]: createRamp([0, 3096.4], [6, 4096.4]) })
+  ).toEqual([[0, 6000]]);
+});
+
+test('an engine speed of 0 is no start of a climb', async () => {
+  expect(await findSpans({ [RPM]: createPulse(3, 3.01, 0, 3000) })).toEqual([]);
+});
+
 test('wheelspin in one gear does not split a pull', async () => {
   expect(
     await findSpans({

@@ -121,6 +121,17 @@ describe('knock', () => {
   });
 });
 
+test('knock channels that count from 0 are named, not numbered', async () => {
+  expect(
+    await getProblems({
+      'Knock Cyl 1 (°)': undefined,
+      [KNOCK]: undefined,
+      'Knock[0] (°)': 0,
+      'Knock[1] (°)': createPulse(5, 6, -1.5, 0)
+    })
+  ).toEqual(['warning: Knock in Knock[1]: -1.5° at 5,000 rpm']);
+});
+
 describe('boost', () => {
   test.each([
     [
@@ -190,6 +201,31 @@ describe('boost', () => {
     );
   });
 
+  test.each([
+    [
+      'the engine speed at which it spooled',
+      createRamp([1, 100], [6, 250]),
+      'PUT held within 15 kPa once spooled, from 5,260 rpm'
+    ],
+    [
+      'a spike',
+      createPulse(4, 4.01, 290, 250),
+      'PUT held within 15 kPa once spooled, from 3,160 rpm, apart from a brief spike'
+    ]
+  ])('that passes names %s', async (_, signal, detail) => {
+    expect(await getFindings({ [PUT]: signal })).toContainEqual(
+      expect.objectContaining({ check: 'boost', severity: 'ok', detail })
+    );
+  });
+
+  test('is gauge pressure in psig, whatever its name', async () => {
+    expect(await getProblems({ [PUT]: undefined, 'PUT (psig)': 21.6 })).toEqual(
+      [
+        'unchecked: Boost not checked: Only one of PUT and PUT SP is absolute pressure'
+      ]
+    );
+  });
+
   test('is worded in the display units', async () => {
     expect(
       await getProblems(
@@ -226,6 +262,11 @@ describe('fuelling', () => {
       { [LAMBDA]: createPulse(5, 6, 0.86, 0.8) },
       ['warning: Lean of target: Lambda 0.86 against 0.80 at 5,000 rpm']
     ],
+    [
+      'exactly 0.05 lean is found',
+      { [LAMBDA]: createPulse(5, 6, 0.85, 0.8) },
+      ['warning: Lean of target: Lambda 0.85 against 0.80 at 5,000 rpm']
+    ],
     ['0.04 lean passes', { [LAMBDA]: 0.84 }, []],
     ['rich passes', { [LAMBDA]: 0.7 }, []],
     [
@@ -241,6 +282,14 @@ describe('fuelling', () => {
         'AFR SP ()': 11.8
       },
       ['danger: Lean of target: AFR 13.4 against 11.8 at 5,000 rpm']
+    ],
+    [
+      'pressure that drops in every second row is found',
+      {
+        [FUEL]: seconds =>
+          seconds >= 4 && Math.round(seconds * 25) % 2 === 0 ? 140 : 200
+      },
+      ['danger: Fuel pressure under target: FP DI 30 % low at 4,500 rpm']
     ],
     ['pressure 9 % low passes', { [FUEL]: 182 }, []],
     [
@@ -278,9 +327,31 @@ test.each([
     'Lambda not checked: Readings of Lambda, Lambda SP are missing'
   ],
   [
+    { [LAMBDA]: 0 },
+    'Lambda not checked: Readings of Lambda, Lambda SP are missing'
+  ],
+  [
+    { [PUT]: 0, [PUT_SP]: 0 },
+    'Boost not checked: Readings of PUT, PUT SP are missing'
+  ],
+  [
     { [FUEL_SP]: 0 },
     'Fuel pressure not checked: Readings of FP DI, FP DI SP are missing'
   ]
 ])('missing data never passes: %p', async (signals, expected) => {
   expect(await getProblems(signals)).toEqual([`unchecked: ${expected}`]);
+});
+
+test.each([
+  [480, 'ok'],
+  [520, 'unchecked']
+])('%i ms of missing rows leave every check %s', async (gapMs, severity) => {
+  const columns = createColumns(8, HEALTHY_PULL);
+  const timesMs = columns.timesMs.map(timeMs =>
+    timeMs > 4000 ? timeMs + gapMs : timeMs
+  );
+
+  const { pulls } = await analyzeLog({ ...columns, timesMs }, {}, 'metric');
+
+  expect(pulls[0].findings).toMatchObject(Array(4).fill({ severity }));
 });

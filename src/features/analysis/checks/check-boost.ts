@@ -9,15 +9,19 @@ import {
 import type { Finding } from '../analysis.types';
 import {
   isAbsolutePressure,
-  sliceRows,
+  maskNonPositive,
   sliceRowsInUnit,
   type RowRange,
   type Series
 } from '../role-series';
-import { findMaxIndex } from '../statistics';
 import { createNotLogged, createUnchecked } from './check-results';
 import { checkTarget } from './check-target';
-import { formatRowRpm, isFullyRead, type PullRows } from './pull-rows';
+import {
+  findMaxIndexInRanges,
+  formatRowRpm,
+  isFullyRead,
+  type PullRows
+} from './pull-rows';
 import { BOOST_TOLERANCE_KPA, findSpooledRanges } from './spool';
 
 interface BoostResult {
@@ -44,15 +48,18 @@ function formatKpa(kpa: number, channel: Channel, units: UnitSystem): string {
 
 /** Returns the row closest to target if no steady row is on it, else -1. */
 function findClosestMiss(rows: PullRows, excessKpa: Float64Array): number {
-  const steadyExcessKpa = new Float64Array(excessKpa.length).fill(NaN);
-  rows.steadyRanges.forEach(range =>
-    steadyExcessKpa.set(sliceRows(excessKpa, range), range.startRowIndex)
-  );
-  const index = findMaxIndex(steadyExcessKpa);
+  const index = findMaxIndexInRanges(excessKpa, rows.steadyRanges);
 
   return excessKpa[index] < -BOOST_TOLERANCE_KPA && isFullyRead(rows, excessKpa)
     ? index
     : -1;
+}
+
+/** Returns null when the unit is not one of pressure. */
+function sliceKpa(series: Series, rows: PullRows): Float64Array | null {
+  const kpa = sliceRowsInUnit(series, rows.range, 'kPa');
+
+  return kpa && isAbsolutePressure(series.channel) ? maskNonPositive(kpa) : kpa;
 }
 
 function skipCheck(finding: Finding): BoostResult {
@@ -85,6 +92,9 @@ function checkExcess(
     ];
   }
 
+  // The engine speed shows how much of the pull a late spool left unchecked.
+  const spooledRpm = formatRowRpm(rows, spooledRanges[0]?.startRowIndex ?? 0);
+
   return checkTarget(rows, {
     check: 'boost',
     actual,
@@ -106,7 +116,7 @@ function checkExcess(
     ],
     passed: {
       title: 'Boost on target',
-      detail: `${channel.name} held within ${formatKpa(BOOST_TOLERANCE_KPA, channel, units)} once spooled`
+      detail: `${channel.name} held within ${formatKpa(BOOST_TOLERANCE_KPA, channel, units)} once spooled, from ${spooledRpm}`
     }
   });
 }
@@ -122,8 +132,8 @@ export function checkBoost(
   }
 
   const bothNames = `${actual.channel.name} and ${target.channel.name}`;
-  const actualKpa = sliceRowsInUnit(actual, rows.range, 'kPa');
-  const targetKpa = sliceRowsInUnit(target, rows.range, 'kPa');
+  const actualKpa = sliceKpa(actual, rows);
+  const targetKpa = sliceKpa(target, rows);
 
   if (!actualKpa || !targetKpa) {
     return skipCheck(

@@ -3,6 +3,7 @@ import type { Finding } from '../analysis.types';
 import {
   convertToLambda,
   getLambdaScale,
+  maskNonPositive,
   sliceRows,
   sliceRowsInUnit,
   type RowRange,
@@ -53,6 +54,7 @@ export function checkLambda(
   }
 
   const values = sliceRows(actual.values, rows.range);
+  const lambdas = convertToLambda(values);
   const targetLambdas = convertToLambda(sliceRows(target.values, rows.range));
   const scale = getLambdaScale(values);
   const formatLambda = (lambda: number): string =>
@@ -66,13 +68,11 @@ export function checkLambda(
     rules: [
       {
         title: 'Lean of target',
-        errors: values.map(
-          (value, index) => value / scale - targetLambdas[index]
-        ),
+        errors: lambdas.map((lambda, index) => lambda - targetLambdas[index]),
         tolerance: LAMBDA_TOLERANCE,
         maxSeverity: 'danger',
         describeError: index =>
-          `${actual.channel.name} ${formatLambda(values[index] / scale)} against ${formatLambda(targetLambdas[index])}`
+          `${actual.channel.name} ${formatLambda(lambdas[index])} against ${formatLambda(targetLambdas[index])}`
       }
     ],
     passed: {
@@ -104,10 +104,9 @@ export function checkFuelPressure(
     ];
   }
 
-  // A target of zero is no reading: the injectors always need pressure.
-  const shortfallPercents = sliceRows(actual.values, rows.range).map(
-    (value, index) =>
-      targets[index] > 0 ? 100 * (1 - value / targets[index]) : NaN
+  const values = sliceRows(actual.values, rows.range);
+  const shortfallPercents = maskNonPositive(targets).map(
+    (targetValue, index) => 100 * (1 - values[index] / targetValue)
   );
 
   return checkTarget(rows, {

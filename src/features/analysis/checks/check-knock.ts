@@ -9,11 +9,26 @@ import { formatRowRpm, isFullyRead, type PullRows } from './pull-rows';
 const MIN_RETARD_DEGREES = 0.2;
 const DANGER_RETARD_DEGREES = 2.95;
 
-function findCylinderNumber({ channel }: Series): string | undefined {
-  return /\d+/.exec(channel.name)?.[0];
+/** Returns null unless every name has a number, and the numbers count from 1. */
+function findCylinderNumbers(knock: readonly Series[]): number[] | null {
+  const numbers = knock.map(({ channel }) =>
+    Number(/\d+/.exec(channel.name)?.[0])
+  );
+
+  return numbers.every(number => number >= 1) ? numbers : null;
 }
 
-function findKnock(rows: PullRows, series: Series): Finding[] {
+function describeKnock(knock: readonly Series[], index: number): string {
+  const cylinderNumbers = findCylinderNumbers(knock);
+
+  if (cylinderNumbers) {
+    return `Knock on cylinder ${cylinderNumbers[index]}`;
+  }
+
+  return knock.length > 1 ? `Knock in ${knock[index].channel.name}` : 'Knock';
+}
+
+function findKnock(rows: PullRows, series: Series, title: string): Finding[] {
   const values = sliceRows(series.values, rows.range);
   // Some lists log retard as a negative angle and others as a positive one.
   const worstIndex = findMaxIndex(values.map(Math.abs));
@@ -23,7 +38,6 @@ function findKnock(rows: PullRows, series: Series): Finding[] {
     return [];
   }
 
-  const cylinderNumber = findCylinderNumber(series);
   // Retard decays over seconds, so it outlasts a gear change.
   const isCarriedOver =
     worstIndex === 0 &&
@@ -34,7 +48,7 @@ function findKnock(rows: PullRows, series: Series): Finding[] {
     {
       check: 'knock',
       severity: retard >= DANGER_RETARD_DEGREES ? 'danger' : 'warning',
-      title: cylinderNumber ? `Knock on cylinder ${cylinderNumber}` : 'Knock',
+      title,
       detail: isCarriedOver ? `${detail}, from before the pull` : detail,
       timeMs: rows.timesMs[worstIndex],
       channelIndexes: [series.channelIndex]
@@ -43,9 +57,9 @@ function findKnock(rows: PullRows, series: Series): Finding[] {
 }
 
 function describeCheckedChannels(knock: readonly Series[]): string {
-  const cylinderNumbers = knock.map(findCylinderNumber);
+  const cylinderNumbers = findCylinderNumbers(knock);
 
-  return cylinderNumbers.includes(undefined)
+  return cylinderNumbers === null
     ? `No retard in ${knock.map(({ channel }) => channel.name).join(', ')}`
     : `No retard on cylinder${knock.length > 1 ? 's' : ''} ${cylinderNumbers.join(', ')}`;
 }
@@ -58,7 +72,9 @@ export function checkKnock(
     return [createNotLogged('knock', null)];
   }
 
-  const findings = knock.flatMap(series => findKnock(rows, series));
+  const findings = knock.flatMap((series, index) =>
+    findKnock(rows, series, describeKnock(knock, index))
+  );
   const unreadSeries = knock.filter(
     series => !isFullyRead(rows, sliceRows(series.values, rows.range))
   );

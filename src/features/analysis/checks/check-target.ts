@@ -1,8 +1,9 @@
 import type { Finding, FindingSeverity } from '../analysis.types';
-import { sliceRows, type RowRange, type Series } from '../role-series';
-import { findMaxIndex } from '../statistics';
+import type { RowRange, Series } from '../role-series';
+import { isAtLeast } from '../statistics';
 import { createUnchecked, createUnread } from './check-results';
 import {
+  findMaxIndexInRanges,
   findRuns,
   formatRowRpm,
   getRunDurationMs,
@@ -10,7 +11,7 @@ import {
   type PullRows
 } from './pull-rows';
 
-/** A value and its target are not sampled at one instant; a blip is no error. */
+/** A value and its target are not sampled at one instant, so one row may differ. */
 const MIN_ERROR_DURATION_MS = 100;
 
 /** One way in which a value can miss its target. */
@@ -35,22 +36,24 @@ export interface TargetCheck {
   passed: Pick<Finding, 'title' | 'detail'>;
 }
 
-/** Returns the row of the largest lasting error, or -1 when there is none. */
+/**
+ * Returns the row of the largest error, or -1 when the errors are too brief.
+ * Their durations add up, so that an oscillating value is found too.
+ */
 function findWorstIndex(
   { timesMs }: PullRows,
   ranges: readonly RowRange[],
   { errors, tolerance }: TargetRule
 ): number {
-  const lastingErrors = new Float64Array(errors.length).fill(NaN);
+  const durationMs = ranges
+    .flatMap(range =>
+      findRuns(range, index => isAtLeast(errors[index], tolerance))
+    )
+    .reduce((sumMs, run) => sumMs + getRunDurationMs(timesMs, run), 0);
 
-  ranges
-    .flatMap(range => findRuns(range, index => errors[index] > tolerance))
-    .filter(run => getRunDurationMs(timesMs, run) >= MIN_ERROR_DURATION_MS)
-    .forEach(run =>
-      lastingErrors.set(sliceRows(errors, run), run.startRowIndex)
-    );
-
-  return findMaxIndex(lastingErrors);
+  return isAtLeast(durationMs, MIN_ERROR_DURATION_MS)
+    ? findMaxIndexInRanges(errors, ranges)
+    : -1;
 }
 
 /** Returns the rules' findings, and passes only when the data was complete. */
@@ -68,10 +71,9 @@ export function checkTarget(
       : [
           {
             check,
-            severity:
-              rule.errors[index] >= 2 * rule.tolerance
-                ? rule.maxSeverity
-                : 'warning',
+            severity: isAtLeast(rule.errors[index], 2 * rule.tolerance)
+              ? rule.maxSeverity
+              : 'warning',
             title: rule.title,
             detail: `${rule.describeError(index)} at ${formatRowRpm(rows, index)}`,
             timeMs: rows.timesMs[index],
@@ -88,7 +90,18 @@ export function checkTarget(
     return [createUnchecked(check, 'The pull ended before it could settle')];
   }
 
-  return findings.length > 0
-    ? findings
-    : [{ check, severity: 'ok', ...passed, timeMs: null, channelIndexes }];
+  if (findings.length > 0) {
+    return findings;
+  }
+
+  const hasSpike = rules.some(({ errors, tolerance }) =>
+    isAtLeast(errors[findMaxIndexInRanges(errors, ranges)], tolerance)
+  );
+  const detail = hasSpike
+    ? `${passed.detail}, apart from a brief spike`
+    : passed.detail;
+
+  return [
+    { check, severity: 'ok', ...passed, detail, timeMs: null, channelIndexes }
+  ];
 }

@@ -2,12 +2,13 @@ import type { Pull } from '../analysis.types';
 import { FULL_PEDAL_PERCENT, type PullSignals } from '../find-pulls';
 import { formatRpm } from '../pull-format';
 import { sliceRows, type RowRange } from '../role-series';
+import { findMaxIndex, getMedian } from '../statistics';
 
 /** Targets jump when the pedal goes down, and no actual value can follow at once. */
 const SETTLING_MS = 300;
 /** Targets can fall a row or two before a slower pedal reading does. */
 const LIFT_MS = 150;
-/** A check that was blind for longer than this cannot pass. */
+/** A check that has no reading for longer than this cannot pass. */
 const MAX_UNREAD_MS = 500;
 
 /** The rows of one pull. Every index in a check counts from its first row. */
@@ -15,7 +16,7 @@ export interface PullRows {
   range: RowRange;
   timesMs: Float64Array;
   rpms: Float64Array;
-  /** The stretches between pedal dips, without their transients. */
+  /** The ranges between pedal dips, without their transients. */
   steadyRanges: readonly RowRange[];
 }
 
@@ -56,6 +57,19 @@ export function findRuns(
   return runs;
 }
 
+/** Returns the index of the largest value within `ranges`, or -1. */
+export function findMaxIndexInRanges(
+  values: Float64Array,
+  ranges: readonly RowRange[]
+): number {
+  const selectedValues = new Float64Array(values.length).fill(NaN);
+  ranges.forEach(range =>
+    selectedValues.set(sliceRows(values, range), range.startRowIndex)
+  );
+
+  return findMaxIndex(selectedValues);
+}
+
 /** A run lasts until the row after it. */
 export function getRunDurationMs(timesMs: Float64Array, run: RowRange): number {
   const endIndex = Math.min(run.endRowIndex + 1, timesMs.length - 1);
@@ -86,14 +100,25 @@ export function selectPullRows(signals: PullSignals, pull: Pull): PullRows {
   };
 }
 
-/** True when `values` were read often enough for a check to pass. */
+/** False when unread values or missing rows delay a reading for too long. */
 export function isFullyRead(
   { timesMs }: PullRows,
   values: Float64Array
 ): boolean {
-  return findRuns({ startRowIndex: 0, endRowIndex: values.length - 1 }, index =>
-    Number.isNaN(values[index])
-  ).every(run => getRunDurationMs(timesMs, run) <= MAX_UNREAD_MS);
+  const getIntervalsMs = (times: Float64Array): Float64Array =>
+    times.subarray(1).map((timeMs, index) => timeMs - times[index]);
+  const maxIntervalMs = getMedian(getIntervalsMs(timesMs)) + MAX_UNREAD_MS;
+  const readTimesMs = timesMs.filter(
+    (_, index) =>
+      index === 0 ||
+      index === timesMs.length - 1 ||
+      !Number.isNaN(values[index])
+  );
+
+  return (
+    !values.every(Number.isNaN) &&
+    getIntervalsMs(readTimesMs).every(intervalMs => intervalMs <= maxIntervalMs)
+  );
 }
 
 /** Formats the engine speed of a row, or the last one read before it. */

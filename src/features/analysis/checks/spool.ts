@@ -20,7 +20,7 @@ function findSpooledIndex(
   { actualKpa, targetKpa }: Pressures
 ): number {
   const rangeKpa = sliceRows(actualKpa, range);
-  // Pressure is flat at first too, until the turbo wakes.
+  // Pressure is flat at first too, until the turbo starts to spool.
   const halfwayKpa = (getMin(rangeKpa) + getMax(rangeKpa)) / 2;
   let aheadIndex = range.startRowIndex;
 

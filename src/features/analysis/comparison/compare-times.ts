@@ -38,7 +38,7 @@ function hasSlip(speedRatios: Float64Array): boolean {
   );
 }
 
-async function findObstacle(
+async function findSkipReason(
   sources: Pair<PullSource>,
   speedRatios: Pair<Float64Array>
 ): Promise<string | null> {
@@ -60,13 +60,13 @@ export async function compareTimes(
   rpms: Float64Array,
   rowPositions: Pair<Float64Array>
 ): Promise<ComparisonPart> {
-  const obstacle = await findObstacle(
+  const skipReason = await findSkipReason(
     sources,
     await readSpeedRatios(sources, rpms, rowPositions)
   );
 
-  if (obstacle) {
-    return { note: `Time is not compared: ${obstacle}.` };
+  if (skipReason) {
+    return { note: `Time is not compared: ${skipReason}.` };
   }
 
   const seconds = mapPair(sources, ({ columns, pull }, side) => {
@@ -80,17 +80,17 @@ export async function compareTimes(
   const startDifferenceRpm = Math.abs(
     sources[0].pull.startRpm - sources[1].pull.startRpm
   );
-  const isFair = startDifferenceRpm <= MAX_START_DIFFERENCE_RPM;
+  const hasSimilarStart = startDifferenceRpm <= MAX_START_DIFFERENCE_RPM;
   const change = describeChange(seconds, {
     label: 'Time',
     unit: 's',
     decimalPlaces: 2,
-    betterDirection: isFair ? 'lower' : null
+    betterDirection: hasSimilarStart ? 'lower' : null
   });
 
   return {
     changes: [change],
-    note: isFair
+    note: hasSimilarStart
       ? undefined
       : `One pull started ${formatRpm(startDifferenceRpm)} earlier, so its turbo had a head start.`
   };
