@@ -1,25 +1,18 @@
 import Sqlite from 'better-sqlite3';
-import { resolve } from 'node:path';
 import { openDatabase } from '../../src/db/database';
 import { analyzeLog } from '../../src/features/analysis/analyze-log';
 import { importLog } from '../../src/features/logs/csv/import-log';
 import { openLogRepository } from '../../src/features/logs/log.repository';
 import { systemClock } from '../../src/lib/clock';
-import { getErrorMessage } from '../../src/lib/errors';
-import { openInputFile } from '../node/input-file';
+import type { InputFile } from '../../src/platform/services';
 import { createNodeSqlConnection } from '../node/sqlite-connection';
+import { runInspectCommand } from './run-inspect-command';
 
-/** Imports the file into a temporary database and prints its analysis as JSON. */
-async function inspectLog(path: string | undefined): Promise<void> {
-  if (path === undefined) {
-    throw new Error('Usage: npm run -s inspect:log -- FILE');
-  }
-
+/** Imports `file` into a temporary database and reports its analysis. */
+async function inspectLog(file: InputFile): Promise<object> {
   const repository = await openLogRepository(
     await openDatabase(createNodeSqlConnection(new Sqlite(':memory:')))
   );
-  // npm runs a script in the package's directory; INIT_CWD is the caller's.
-  const file = openInputFile(resolve(process.env.INIT_CWD ?? '.', path));
   const { summary, notices } = await importLog(file, {
     repository,
     clock: systemClock,
@@ -28,9 +21,9 @@ async function inspectLog(path: string | undefined): Promise<void> {
   });
   const session = await repository.getSession(summary.id);
   const columns = await repository.openColumns(summary.id);
-  const { pulls } = await analyzeLog(columns, {}, 'metric');
+  const { pulls, noPullsReason } = await analyzeLog(columns, {}, 'metric');
 
-  const report = {
+  return {
     rowCount: summary.rowCount,
     durationMs: summary.durationMs,
     calibration: session?.calibration?.fileName ?? null,
@@ -53,13 +46,9 @@ async function inspectLog(path: string | undefined): Promise<void> {
           })
         )
       })
-    )
+    ),
+    noPullsReason
   };
-
-  console.log(JSON.stringify(report, null, 2));
 }
 
-inspectLog(process.argv[2]).catch((error: unknown) => {
-  console.error(getErrorMessage(error));
-  process.exitCode = 1;
-});
+void runInspectCommand('inspect:log', inspectLog);

@@ -1,17 +1,10 @@
-import { resolve } from 'node:path';
 import { readPidFile } from '../../src/features/pids/csv/pid-file';
 import { planImport } from '../../src/features/pids/csv/plan-import';
-import { getErrorMessage } from '../../src/lib/errors';
-import { openInputFile } from '../node/input-file';
+import type { InputFile } from '../../src/platform/services';
+import { runInspectCommand } from './run-inspect-command';
 
-/** Prints, as JSON, what importing the file into an empty list would do. */
-async function inspectPids(path: string | undefined): Promise<void> {
-  if (path === undefined) {
-    throw new Error('Usage: npm run -s inspect:pids -- FILE');
-  }
-
-  // npm runs a script in the package's directory; INIT_CWD is the caller's.
-  const file = openInputFile(resolve(process.env.INIT_CWD ?? '.', path));
+/** Reports what importing `file` into an empty list would do. */
+async function inspectPids(file: InputFile): Promise<object> {
   const { definitions, ...summary } = planImport(await readPidFile(file), {
     listedPids: []
   });
@@ -20,10 +13,7 @@ async function inspectPids(path: string | undefined): Promise<void> {
     sortIndex
   }));
 
-  console.log(JSON.stringify({ pids, ...summary }, null, 2));
+  return { pids, ...summary };
 }
 
-inspectPids(process.argv[2]).catch((error: unknown) => {
-  console.error(getErrorMessage(error));
-  process.exitCode = 1;
-});
+void runInspectCommand('inspect:pids', inspectPids);
