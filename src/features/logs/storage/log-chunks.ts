@@ -9,7 +9,7 @@ export const CHUNK_ROW_COUNT = 2048;
 export const TIME_COLUMN_INDEX = 0;
 export const FIRST_CHANNEL_COLUMN_INDEX = 1;
 
-export type Chunk = Omit<typeof logChunksTable.$inferSelect, 'sessionId'>;
+type Chunk = Omit<typeof logChunksTable.$inferSelect, 'sessionId'>;
 
 /** Packs rows in row-major order, each as its time and then its values. */
 export function encodeBatch(
@@ -32,13 +32,16 @@ export function encodeBatch(
   return batch;
 }
 
+export function countValues(arrays: readonly Float64Array[]): number {
+  return arrays.reduce((sum, array) => sum + array.length, 0);
+}
+
 export function extractColumn(
   batches: readonly Float64Array[],
   columnIndex: number,
   columnCount: number
 ): Float64Array {
-  const valueCount = batches.reduce((sum, batch) => sum + batch.length, 0);
-  const column = new Float64Array(valueCount / columnCount);
+  const column = new Float64Array(countValues(batches) / columnCount);
   let rowIndex = 0;
 
   for (const batch of batches) {
@@ -94,17 +97,17 @@ export function selectColumnChunks(
   ]);
 }
 
-/** Selects each channel's chunk that starts at `firstRowIndex`, in order. */
-export function selectChannelChunks(
+/** Selects each column's chunk that starts at `firstRowIndex`, in order. */
+export function selectBlockChunks(
   db: QueryBuilder,
   sessionId: string,
-  channelCount: number,
+  columnCount: number,
   firstRowIndex: number
 ): Promise<Chunk[]> {
   // Listing the columns lets SQLite seek the primary key instead of scanning.
   const columnIndexes = Array.from(
-    { length: channelCount },
-    (_, channelIndex) => FIRST_CHANNEL_COLUMN_INDEX + channelIndex
+    { length: columnCount },
+    (_, index) => index
   );
 
   return selectChunks(db, sessionId, [

@@ -1,13 +1,13 @@
 import type { Database } from '../../../db/database';
 import {
+  countValues,
   extractColumn,
   FIRST_CHANNEL_COLUMN_INDEX,
   selectBatches,
-  selectChannelChunks,
+  selectBlockChunks,
   selectColumnChunks,
   TIME_COLUMN_INDEX,
-  transposeBatches,
-  type Chunk
+  transposeBatches
 } from './log-chunks';
 import { LogNotFoundError, selectSession } from './log-sessions';
 import type { LogBlock, LogColumns, LogSession } from '../log.types';
@@ -18,7 +18,9 @@ import type { LogBlock, LogColumns, LogSession } from '../log.types';
  */
 interface LogSnapshot {
   session: LogSession;
-  timeChunks: Chunk[];
+  columnCount: number;
+  /** The rows before this index are in chunks, and the rest in `tailBatches`. */
+  chunkedRowCount: number;
   tailBatches: Float64Array[];
 }
 
@@ -33,15 +35,15 @@ function readSnapshot(
       throw new LogNotFoundError();
     }
 
+    const columnCount = session.channelCount + 1;
+    const tailBatches = await selectBatches(db, sessionId);
+    const tailRowCount = countValues(tailBatches) / columnCount;
+
     return {
       session,
-      timeChunks: await selectColumnChunks(
-        db,
-        sessionId,
-        TIME_COLUMN_INDEX,
-        session.rowCount
-      ),
-      tailBatches: await selectBatches(db, sessionId)
+      columnCount,
+      chunkedRowCount: session.rowCount - tailRowCount,
+      tailBatches
     };
   });
 }
@@ -50,25 +52,22 @@ export async function openStoredColumns(
   database: Database,
   sessionId: string
 ): Promise<LogColumns> {
-  const { session, timeChunks, tailBatches } = await readSnapshot(
-    database,
-    sessionId
-  );
-  const chunkCount = timeChunks.length;
-  const chunkedRowCount = timeChunks.reduce(
-    (sum, chunk) => sum + chunk.values.length,
-    0
-  );
+  const { session, columnCount, chunkedRowCount, tailBatches } =
+    await readSnapshot(database, sessionId);
 
-  function joinColumn(chunks: Chunk[], columnIndex: number): Float64Array {
-    if (chunks.length !== chunkCount) {
+  async function readColumn(columnIndex: number): Promise<Float64Array> {
+    const chunks = await database.read(db =>
+      selectColumnChunks(db, sessionId, columnIndex, chunkedRowCount)
+    );
+
+    if (countValues(chunks.map(chunk => chunk.values)) !== chunkedRowCount) {
       throw new LogNotFoundError();
     }
 
     const column = new Float64Array(session.rowCount);
     chunks.forEach(chunk => column.set(chunk.values, chunk.firstRowIndex));
     column.set(
-      extractColumn(tailBatches, columnIndex, session.channelCount + 1),
+      extractColumn(tailBatches, columnIndex, columnCount),
       chunkedRowCount
     );
 
@@ -77,15 +76,9 @@ export async function openStoredColumns(
 
   return {
     channels: session.channels,
-    timesMs: joinColumn(timeChunks, TIME_COLUMN_INDEX),
-    async readChannel(channelIndex) {
-      const columnIndex = FIRST_CHANNEL_COLUMN_INDEX + channelIndex;
-      const chunks = await database.read(db =>
-        selectColumnChunks(db, sessionId, columnIndex, chunkedRowCount)
-      );
-
-      return joinColumn(chunks, columnIndex);
-    }
+    timesMs: await readColumn(TIME_COLUMN_INDEX),
+    readChannel: channelIndex =>
+      readColumn(FIRST_CHANNEL_COLUMN_INDEX + channelIndex)
   };
 }
 
@@ -94,30 +87,28 @@ export async function readStoredBlocks(
   sessionId: string,
   onBlock: (block: LogBlock, totalRowCount: number) => Promise<void>
 ): Promise<void> {
-  const { session, timeChunks, tailBatches } = await readSnapshot(
-    database,
-    sessionId
-  );
-  const { channelCount, rowCount } = session;
+  const { session, columnCount, chunkedRowCount, tailBatches } =
+    await readSnapshot(database, sessionId);
+  const emitBlock = ([
+    timesMs,
+    ...channelValues
+  ]: Float64Array[]): Promise<void> =>
+    onBlock({ timesMs, channelValues }, session.rowCount);
 
-  for (const { firstRowIndex, values: timesMs } of timeChunks) {
+  for (let rowIndex = 0; rowIndex < chunkedRowCount;) {
     const chunks = await database.read(db =>
-      selectChannelChunks(db, sessionId, channelCount, firstRowIndex)
+      selectBlockChunks(db, sessionId, columnCount, rowIndex)
     );
 
-    if (chunks.length !== channelCount) {
+    if (chunks.length !== columnCount) {
       throw new LogNotFoundError();
     }
 
-    const channelValues = chunks.map(chunk => chunk.values);
-    await onBlock({ timesMs, channelValues }, rowCount);
+    await emitBlock(chunks.map(chunk => chunk.values));
+    rowIndex += chunks[0].values.length;
   }
 
   if (tailBatches.length > 0) {
-    const [timesMs, ...channelValues] = transposeBatches(
-      tailBatches,
-      channelCount + 1
-    );
-    await onBlock({ timesMs, channelValues }, rowCount);
+    await emitBlock(transposeBatches(tailBatches, columnCount));
   }
 }
