@@ -5,6 +5,8 @@ import { UserError } from './errors';
 const DELIMITERS = [',', ';', '\t'] as const;
 const MAX_ROW_COUNT_BEFORE_HEADER = 50;
 const WORKBOOK_NAME_PATTERN = /\.(xls[xmb]?|ods|numbers)$/i;
+/** A number whose mark could equally group thousands: "8,000" or "8.000". */
+const GROUPED_NUMBER_PATTERN = /^\s*[+−-]?[1-9]\d{0,2}[.,]\d{3}\s*$/;
 const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 
 export interface CsvHeader {
@@ -13,6 +15,16 @@ export interface CsvHeader {
   cells: string[];
   /** The offset in the text of the first character after the header's line. */
   bodyOffset: number;
+}
+
+export interface CsvRow {
+  /** The line on which the row starts, from 1. */
+  lineNumber: number;
+  cells: string[];
+}
+
+export function countLineBreaks(text: string): number {
+  return text.split('\n').length - 1;
 }
 
 /** Decodes the pieces of one file in order. Throws a UserError unless it is UTF-8. */
@@ -66,35 +78,54 @@ export function findCsvHeader(
   return header;
 }
 
-/**
- * Parses the numbers of one file; null means "not a number". A file has one
- * decimal mark: beside "0.25", the comma of "1,234" may group thousands, so a
- * second mark throws a UserError.
- */
-export function createCsvNumberParser(): (
-  cell: string,
-  lineNumber: number
-) => number | null {
+/** Parses the numbers of one file, which has one decimal mark. */
+export interface CsvNumberParser {
+  /** Null means "not a number". Throws a UserError at a second kind of mark. */
+  parseNumber(cell: string, lineNumber: number): number | null;
+  /** Null until a number has shown which mark the file uses. */
+  getDecimalMark(): string | null;
+  /** Call it last. Throws a UserError if the file's mark may group thousands. */
+  checkDecimalMark(): void;
+}
+
+export function createCsvNumberParser(delimiter: string): CsvNumberParser {
+  // Spreadsheets separate cells with semicolons where a comma marks decimals.
+  const usualMark = delimiter === ';' ? ',' : '.';
   let firstFraction: { mark: string; cell: string; lineNumber: number } | null =
     null;
+  let decimalMark: string | null = null;
 
-  return (cell, lineNumber) => {
-    const value = parseDecimal(cell);
-    const mark = /[.,]/.exec(cell)?.[0];
+  return {
+    parseNumber(cell, lineNumber) {
+      const value = parseDecimal(cell);
+      const mark = /[.,]/.exec(cell)?.[0];
 
-    if (value === null || mark === undefined) {
+      if (value === null || mark === undefined) {
+        return value;
+      }
+
+      firstFraction ??= { mark, cell, lineNumber };
+
+      if (mark !== firstFraction.mark) {
+        throw new UserError(
+          `Line ${firstFraction.lineNumber} has “${firstFraction.cell}” and line ${lineNumber} has “${cell}”, so the decimal mark is unclear. Use one mark and no thousands separators.`
+        );
+      }
+
+      if (mark === usualMark || !GROUPED_NUMBER_PATTERN.test(cell)) {
+        decimalMark = mark;
+      }
+
       return value;
+    },
+    getDecimalMark: () => decimalMark,
+    checkDecimalMark() {
+      if (firstFraction && decimalMark === null) {
+        throw new UserError(
+          `Line ${firstFraction.lineNumber} has “${firstFraction.cell}”, where “${firstFraction.mark}” could mark decimals or thousands. Use “${usualMark}” for decimals and no thousands separators.`
+        );
+      }
     }
-
-    firstFraction ??= { mark, cell, lineNumber };
-
-    if (mark !== firstFraction.mark) {
-      throw new UserError(
-        `Line ${firstFraction.lineNumber} has “${firstFraction.cell}” and line ${lineNumber} has “${cell}”, so the decimal mark is unclear. Use one mark and no thousands separators.`
-      );
-    }
-
-    return value;
   };
 }
 

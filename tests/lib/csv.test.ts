@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import {
   createCsvDecoder,
   createCsvNumberParser,
@@ -59,11 +59,28 @@ describe('findCsvHeader', () => {
 
 describe('createCsvNumberParser', () => {
   it('reads a decimal comma', () => {
-    expect(createCsvNumberParser()('0,25', 2)).toBe(0.25);
+    expect(createCsvNumberParser(';').parseNumber('0,25', 2)).toBe(0.25);
   });
 
+  it.each([
+    [',', ['1.125'], '.'],
+    [';', ['1,125'], ','],
+    [',', ['1,125', '0,5'], ','],
+    [';', ['1.125', '0.001'], '.'],
+    [',', ['1,125'], null],
+    [';', ['1.125'], null]
+  ])(
+    'with delimiter %j, %j gives the decimal mark %j',
+    (delimiter, cells, expected) => {
+      const parser = createCsvNumberParser(delimiter);
+      cells.forEach(cell => parser.parseNumber(cell, 2));
+
+      expect(parser.getDecimalMark()).toBe(expected);
+    }
+  );
+
   it('refuses a file with two decimal marks', () => {
-    const parseNumber = createCsvNumberParser();
+    const { parseNumber } = createCsvNumberParser(',');
     parseNumber('0.25', 2);
 
     expect(() => parseNumber('1,234', 3)).toThrow(

@@ -12,7 +12,7 @@ import {
 } from './pid-limits';
 import type { PidDefinition } from './pid.types';
 
-/** A broken rule, with the field of the editor that can mend it. */
+/** A broken rule, with the field of the editor that can correct it. */
 export interface PidListError {
   field: 'name' | 'variable' | 'expression' | 'enabled' | 'isPriority';
   message: string;

@@ -1,6 +1,10 @@
 import Papa from 'papaparse';
 import { throwIfAborted } from '../../../lib/cancellation';
-import { createCsvDecoder } from '../../../lib/csv';
+import {
+  countLineBreaks,
+  createCsvDecoder,
+  type CsvRow
+} from '../../../lib/csv';
 import { UserError } from '../../../lib/errors';
 import type { InputFile } from '../../../platform/services';
 import type { TransferControl } from '../log.types';
@@ -10,9 +14,8 @@ const PIECE_BYTE_COUNT = 256 * 1024;
 const HEAD_CHARACTER_COUNT = 128 * 1024;
 const MAX_ROW_CHARACTER_COUNT = 1024 * 1024;
 
-export interface CsvRows {
-  rows: string[][];
-  firstLineNumber: number;
+interface CsvRows {
+  rows: CsvRow[];
   /** True when `rows` is the file's last line and no line break ends it. */
   isUnterminated: boolean;
 }
@@ -35,6 +38,7 @@ export function openCsvStream(
 ): CsvStream {
   const decode = createCsvDecoder(file.name);
   let text = '';
+  let pendingSuffix = '';
   let readByteCount = 0;
   let isAtEnd = false;
 
@@ -43,11 +47,13 @@ export function openCsvStream(
     const bytes = await file.readBytes(PIECE_BYTE_COUNT);
     readByteCount += bytes.length;
     isAtEnd = bytes.length === 0;
-    // A "\r" that ends a piece waits, because the next may start with "\n".
-    text = (text + decode(bytes, isAtEnd)).replace(
-      isAtEnd ? /\r\n?/g : /\r(\n|(?!$))/g,
-      '\n'
-    );
+    const piece = pendingSuffix + decode(bytes, isAtEnd);
+    // A final "\r" is deferred, because the next piece may start with "\n".
+    pendingSuffix = !isAtEnd && piece.endsWith('\r') ? '\r' : '';
+    text += piece
+      .slice(0, piece.length - pendingSuffix.length)
+      .replaceAll('\r\n', '\n')
+      .replaceAll('\r', '\n');
   }
 
   return {
@@ -60,7 +66,7 @@ export function openCsvStream(
     },
     async readRows(offset, delimiter, onRows) {
       const parser = new Papa.Parser({ delimiter, newline: '\n' });
-      let lineNumber = text.slice(0, offset).split('\n').length;
+      let lineNumber = countLineBreaks(text.slice(0, offset)) + 1;
       text = text.slice(offset);
 
       async function parseRows(isUnterminated: boolean): Promise<void> {
@@ -69,6 +75,14 @@ export function openCsvStream(
           0,
           !isUnterminated
         );
+        const hasQuotes = text.includes('"');
+        const rows = data.map(cells => {
+          const row = { cells, lineNumber };
+          // Only a quoted cell can hold a line break.
+          lineNumber += 1 + (hasQuotes ? countLineBreaks(cells.join('')) : 0);
+
+          return row;
+        });
         text = text.slice(meta.cursor);
 
         if (
@@ -76,16 +90,11 @@ export function openCsvStream(
           errors.some(error => error.code === 'MissingQuotes')
         ) {
           throw new UserError(
-            `Line ${lineNumber} never ends. Check it for a stray quotation mark.`
+            `Line ${isUnterminated ? rows[0].lineNumber : lineNumber} never ends. Check it for a stray quotation mark.`
           );
         }
 
-        await onRows({
-          rows: data,
-          firstLineNumber: lineNumber,
-          isUnterminated
-        });
-        lineNumber += data.length;
+        await onRows({ rows, isUnterminated });
       }
 
       await parseRows(false);

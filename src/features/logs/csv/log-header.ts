@@ -11,13 +11,19 @@ import { UserError } from '../../../lib/errors';
 export const TIME_HEADER = 'Time';
 const MAX_CHANNEL_COUNT = 500;
 
-const TIME_NAME_PATTERN = /^((elapsed|log) ?)?time ?(stamp|s|ms)?$/i;
+const TIME_NAME_PATTERN =
+  /^(((elapsed|log) ?)?time ?(stamp|m?s|m?secs?|(milli)?seconds)?|seconds)$/i;
+const TIME_NAME_UNIT_PATTERN = /(m?s|m?secs?|(milli)?seconds)$/i;
 const SECONDS_PATTERN = /^(s|secs?|seconds?)$/i;
 const MILLISECONDS_PATTERN = /^(ms|msecs?|milliseconds?)$/i;
 /** A number, date or time of day, which no column is named. */
 const VALUE_PATTERN = /^[\d\s.,:/+-]+$/;
-/** Group 1 is the name. Group 2 or 3 is the unit, which may hold brackets itself. */
-const LABEL_PATTERN = /^(.*?)(?:\(((?:[^()]|\([^()]*\))*)\)|\s\[([^[\]]*)\])$/s;
+/**
+ * Group 1 is the name. Group 2 or 3 is the unit, which may hold brackets itself.
+ * A number in square brackets is an array index, and so part of the name.
+ */
+const LABEL_PATTERN =
+  /^(.*?)(?:\(((?:[^()]|\([^()]*\))*)\)|\[(?!\d+\])([^[\]]*)\])$/s;
 /** "SimosTools [version:date:file]". Older versions name no file. */
 const SIMOS_TOOLS_PATTERN = /^simos ?tools \[(?:[^:]*:[^:]*:(.+)|.*)\]$/i;
 
@@ -82,7 +88,8 @@ function explainMissingHeader(head: string): string {
 
 function parseTimeUnitMs(cell: string): number | null {
   const label = parseChannelLabel(cell);
-  const unit = label.unit || (/m?s$/i.exec(label.name)?.[0] ?? '');
+  const unit =
+    label.unit || (TIME_NAME_UNIT_PATTERN.exec(label.name)?.[0] ?? '');
 
   if (SECONDS_PATTERN.test(unit)) {
     return 1000;

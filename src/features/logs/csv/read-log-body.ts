@@ -1,3 +1,4 @@
+import { createCsvNumberParser } from '../../../lib/csv';
 import { UserError } from '../../../lib/errors';
 import { formatCount } from '../../../lib/format';
 import { MAX_LOG_ROW_COUNT, type AppendChannelValues } from '../log.types';
@@ -32,7 +33,11 @@ export async function readLogBody(
   append: AppendChannelValues
 ): Promise<LogBody> {
   const { channels, bodyOffset, delimiter } = header;
-  const { isFiller, parseRow, textCells } = createRowParser(header);
+  const numberParser = createCsvNumberParser(delimiter);
+  const { isIgnoredRow, parseRow, textCells } = createRowParser(
+    header,
+    numberParser
+  );
   const createColumns = (): Float64Array[] =>
     channels.map(() => new Float64Array(CHUNK_ROW_COUNT));
   const loggedTimesMs: number[] = [];
@@ -61,9 +66,9 @@ export async function readLogBody(
   await stream.readRows(
     bodyOffset,
     delimiter,
-    async ({ rows, firstLineNumber, isUnterminated }) => {
-      for (const [index, cells] of rows.entries()) {
-        if (isFiller(cells)) {
+    async ({ rows, isUnterminated }) => {
+      for (const { cells, lineNumber } of rows) {
+        if (isIgnoredRow(cells)) {
           continue;
         }
 
@@ -80,7 +85,7 @@ export async function readLogBody(
         }
 
         loggedTimesMs.push(
-          parseRow(cells, firstLineNumber + index, columns, bufferedRowCount++)
+          parseRow(cells, lineNumber, columns, bufferedRowCount++)
         );
 
         if (bufferedRowCount === CHUNK_ROW_COUNT) {
@@ -89,6 +94,8 @@ export async function readLogBody(
       }
     }
   );
+
+  numberParser.checkDecimalMark();
 
   if (bufferedRowCount > 0) {
     await flushColumns();

@@ -1,4 +1,4 @@
-import { createCsvNumberParser } from '../../../lib/csv';
+import type { CsvNumberParser } from '../../../lib/csv';
 import { parseDecimal } from '../../../lib/decimal';
 import { UserError } from '../../../lib/errors';
 import type { LogHeader } from './log-header';
@@ -14,7 +14,7 @@ interface TextCell {
 
 export interface RowParser {
   /** True for a row with no time and no number, and for a repeated header. */
-  isFiller(cells: readonly string[]): boolean;
+  isIgnoredRow(cells: readonly string[]): boolean;
   /** Writes the row's values at `rowIndex` of `columns` and returns its time. */
   parseRow(
     cells: readonly string[],
@@ -30,12 +30,13 @@ function isBlank(cell: string): boolean {
   return cell.trim() === '';
 }
 
-export function createRowParser(header: LogHeader): RowParser {
+export function createRowParser(
+  header: LogHeader,
+  { parseNumber, getDecimalMark }: CsvNumberParser
+): RowParser {
   const { cells: headerCells, channelCellIndexes, timeCellIndex } = header;
-  const parseNumber = createCsvNumberParser();
   const parseTime = createTimeParser(header.timeUnitMs ?? 1000, parseNumber);
   const textCells = new Map<number, TextCell>();
-  let hasDecimalPoint = false;
 
   function parseValue(
     cell: string,
@@ -44,9 +45,8 @@ export function createRowParser(header: LogHeader): RowParser {
   ): number {
     const value = parseNumber(cell, lineNumber);
 
-    if (value !== null) {
-      hasDecimalPoint ||= cell.includes('.');
-    } else if (
+    if (
+      value === null &&
       !UNREAD_PATTERN.test(cell.trim()) &&
       !textCells.has(channelIndex)
     ) {
@@ -58,7 +58,7 @@ export function createRowParser(header: LogHeader): RowParser {
 
   return {
     textCells,
-    isFiller: cells =>
+    isIgnoredRow: cells =>
       isBlank(cells[timeCellIndex] ?? '')
         ? cells.every(cell => parseDecimal(cell) === null)
         : cells.every((cell, index) => cell.trim() === headerCells[index]),
@@ -70,15 +70,17 @@ export function createRowParser(header: LogHeader): RowParser {
       }
 
       const timeMs = parseTime(cells[timeCellIndex] ?? '', lineNumber);
+      const hasDecimalPoint = getDecimalMark() === '.';
+      const columnCount = columns.length;
 
-      for (let index = 0; index < columns.length; index++) {
+      for (let index = 0; index < columnCount; index++) {
         // Spreadsheets leave out a row's last cells when they are empty.
         const cell = cells[channelCellIndexes[index]] ?? '';
         // The plain conversion is several times faster, but reads a blank as 0.
         const value = hasDecimalPoint ? +cell : NaN;
 
         columns[index][rowIndex] =
-          Number.isFinite(value) && (value !== 0 || !isBlank(cell))
+          Number.isFinite(value) && (value !== 0 || cell.trim() !== '')
             ? value
             : parseValue(cell, lineNumber, index);
       }

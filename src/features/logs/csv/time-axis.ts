@@ -4,7 +4,7 @@ import { UserError } from '../../../lib/errors';
 const MAX_SHIFT_STEP_COUNT = 2;
 /** No logger is this slow, so a column without a unit must be in milliseconds. */
 const MAX_UNLABELLED_STEP_MS = 5000;
-const MIN_ROW_COUNT_TO_JUDGE_UNIT = 10;
+const MIN_UNIT_CHECK_ROW_COUNT = 10;
 
 export interface TimeAxis {
   /** Starts at 0 and strictly increases. */
@@ -21,12 +21,12 @@ function hasRepeats(timesMs: Float64Array): boolean {
   return timesMs.some((timeMs, index) => timeMs === timesMs[index - 1]);
 }
 
-function getSmallestStepMs(timesMs: Float64Array): number {
-  return timesMs.reduce((smallestMs, timeMs, index) => {
-    const stepMs = timeMs - timesMs[index - 1];
-
-    return stepMs > 0 ? Math.min(smallestMs, stepMs) : smallestMs;
-  }, Infinity);
+/** Returns each increase from one row to the next, in ascending order. */
+function getSortedStepsMs(timesMs: Float64Array): Float64Array {
+  return timesMs
+    .map((timeMs, index) => timeMs - timesMs[index - 1])
+    .filter(stepMs => stepMs > 0)
+    .sort();
 }
 
 /** Returns the index nearest the middle whose time is neither end's, or -1. */
@@ -87,11 +87,12 @@ export function buildTimeAxis(
   const timesMs = Float64Array.from(loggedTimesMs, timeMs =>
     roundToMicroseconds(timeMs - loggedTimesMs[0])
   );
-  const smallestStepMs = getSmallestStepMs(timesMs);
+  const stepsMs = getSortedStepsMs(timesMs);
+  const medianStepMs = stepsMs[Math.floor((stepsMs.length - 1) / 2)];
   const isTimeRebuilt = hasRepeats(timesMs);
 
-  if (isTimeRebuilt && smallestStepMs < Infinity) {
-    spreadEvenly(timesMs, MAX_SHIFT_STEP_COUNT * smallestStepMs);
+  if (isTimeRebuilt && stepsMs.length > 0) {
+    spreadEvenly(timesMs, MAX_SHIFT_STEP_COUNT * stepsMs[0]);
   }
 
   if (hasRepeats(timesMs)) {
@@ -102,11 +103,11 @@ export function buildTimeAxis(
 
   if (
     !isUnitKnown &&
-    timesMs.length >= MIN_ROW_COUNT_TO_JUDGE_UNIT &&
-    smallestStepMs >= MAX_UNLABELLED_STEP_MS
+    timesMs.length >= MIN_UNIT_CHECK_ROW_COUNT &&
+    medianStepMs >= MAX_UNLABELLED_STEP_MS
   ) {
     throw new UserError(
-      `Time rises by ${smallestStepMs / 1000} or more in each row, which does not look like seconds. Name the column “Time (ms)” or “Time (s)”.`
+      `Time rises by ${medianStepMs / 1000} in a typical row, which does not look like seconds. Name the column “Time (ms)” or “Time (s)”.`
     );
   }
 

@@ -1,3 +1,4 @@
+import type { CsvNumberParser } from '../../../lib/csv';
 import { UserError } from '../../../lib/errors';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -5,12 +6,10 @@ const MAX_TIME_MS = 1e14;
 /** VW_Flash writes the time of day: "14:32:07.040000". */
 const CLOCK_PATTERN = /^(\d{1,2}):(\d\d):(\d\d(?:[.,]\d+)?)$/;
 
-export type ParseNumber = (cell: string, lineNumber: number) => number | null;
-
 /** Parses the time cells of one file, in order, to milliseconds. */
 export function createTimeParser(
   unitMs: number,
-  parseNumber: ParseNumber
+  parseNumber: CsvNumberParser['parseNumber']
 ): (cell: string, lineNumber: number) => number {
   let previous: { cell: string; timeMs: number; isClock: boolean } | null =
     null;

@@ -20,23 +20,20 @@ export function hasValues({ min, max }: ValueRange): boolean {
   return min <= max;
 }
 
+/** `values` is at most one chunk, since each value becomes an argument. */
 export function extendRange(
   range: ValueRange,
   values: Float64Array
 ): ValueRange {
-  let { min, max } = range;
-
-  for (let index = 0; index < values.length; index++) {
-    const value = values[index];
-    min = value < min ? value : min;
-    max = value > max ? value : max;
-  }
+  // Built-in loops are several times faster than interpreted ones.
+  const readValues = values.includes(NaN)
+    ? values.filter(Number.isFinite)
+    : values;
 
   return {
-    min,
-    max,
-    hasFraction:
-      range.hasFraction || values.some(value => Math.abs(value % 1) > 0)
+    min: Math.min(range.min, Reflect.apply(Math.min, null, readValues)),
+    max: Math.max(range.max, Reflect.apply(Math.max, null, readValues)),
+    hasFraction: range.hasFraction || !readValues.every(Number.isInteger)
   };
 }
 

@@ -1,7 +1,7 @@
 import type { PidDefinition } from '../pid.types';
 import type { ImportRow } from './import.types';
 
-type AddedRow = ImportRow & { definition: PidDefinition };
+export type AddedRow = ImportRow & { definition: PidDefinition };
 
 /** Returns the rows that no step of the import has skipped so far. */
 export function getAddedRows(rows: readonly ImportRow[]): AddedRow[] {

@@ -16,7 +16,7 @@ const BLANK_TAB_NAME = 'Other';
 /** Replaced once all rows are known, since variables must be unique. */
 const PLACEHOLDER_VARIABLE = 'a';
 
-/** Mends a harmless fault of `fields` and returns the adjustment, or null. */
+/** Corrects a harmless fault of `fields` and returns the adjustment, or null. */
 type Repair = (fields: PidFields) => string | null;
 
 const REPAIRS: Repair[] = [

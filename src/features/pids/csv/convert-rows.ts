@@ -1,3 +1,4 @@
+import { createCsvNumberParser } from '../../../lib/csv';
 import type { Controller } from '../../../protocol/controller';
 import { pidSchema } from '../pid.schema';
 import { parseTabField } from '../tab-field';
@@ -12,10 +13,11 @@ export function convertRows(
   file: PidFile,
   controller: Controller
 ): ImportRow[] {
-  const createRowReader = createRowReaderFactory(file);
+  const numberParser = createCsvNumberParser(file.delimiter);
+  const createRowReader = createRowReaderFactory(file, numberParser);
   const isCommunity = file.format === 'community';
 
-  return file.rows.map(csvRow => {
+  const rows = file.rows.map(csvRow => {
     const reader = createRowReader(csvRow);
     const row: ImportRow = {
       lineNumber: csvRow.lineNumber,
@@ -56,4 +58,8 @@ export function convertRows(
       throw error;
     }
   });
+
+  numberParser.checkDecimalMark();
+
+  return rows;
 }

@@ -1,5 +1,10 @@
 import Papa from 'papaparse';
-import { createCsvDecoder, findCsvHeader } from '../../../lib/csv';
+import {
+  countLineBreaks,
+  createCsvDecoder,
+  findCsvHeader,
+  type CsvRow
+} from '../../../lib/csv';
 import { UserError } from '../../../lib/errors';
 import type { InputFile } from '../../../platform/services';
 import { MAX_FILE_MEGABYTES } from '../pid-limits';
@@ -14,18 +19,12 @@ import {
 const MAX_FILE_BYTE_COUNT = MAX_FILE_MEGABYTES * 1024 * 1024;
 const MIN_KNOWN_COLUMN_COUNT = 4;
 
-export interface CsvRow {
-  lineNumber: number;
-  /** Trimmed. */
-  cells: string[];
-}
-
 /** A PID list, split into cells but not yet interpreted. */
 export interface PidFile {
   format: PidFileFormat;
   delimiter: string;
   headerCells: string[];
-  /** The rows below the header that are not blank. */
+  /** The rows below the header that are not blank, with trimmed cells. */
   rows: CsvRow[];
 }
 
@@ -167,8 +166,4 @@ function splitRows(
   });
 
   return rows;
-}
-
-function countLineBreaks(text: string): number {
-  return text.split('\n').length - 1;
 }

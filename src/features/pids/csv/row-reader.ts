@@ -1,13 +1,14 @@
-import { createCsvNumberParser, unescapeCsvText } from '../../../lib/csv';
-import { UserError } from '../../../lib/errors';
+import {
+  unescapeCsvText,
+  type CsvNumberParser,
+  type CsvRow
+} from '../../../lib/csv';
 import { replaceDecimalCommas } from '../expression/decimal-commas';
 import { getColumnKey, getColumns, type PidColumn } from './pid-columns';
-import type { CsvRow, PidFile } from './pid-file';
+import type { PidFile } from './pid-file';
 
 const TRUE_WORDS = ['true', 'yes', 'y', '1', 'wahr', 'vrai', 'verdadero'];
 const FALSE_WORDS = ['false', 'no', 'n', '0', 'falsch', 'faux', 'falso'];
-const GROUPED_NUMBER_PATTERN = /^[+-]?[1-9]\d{0,2},\d{3}$/;
-const COMMA_NUMBER_PATTERN = /^[+-]?\d+,\d+$/;
 
 /** Skips one row, where a `UserError` refuses the whole file. */
 export class RowError extends Error {}
@@ -29,7 +30,8 @@ export interface RowReader<Column extends PidColumn = PidColumn> {
 }
 
 export function createRowReaderFactory(
-  file: PidFile
+  file: PidFile,
+  { parseNumber }: CsvNumberParser
 ): (row: CsvRow) => RowReader {
   const keys = file.headerCells.map(getColumnKey);
   const indexByColumn = new Map(
@@ -38,12 +40,13 @@ export function createRowReaderFactory(
       keys.indexOf(getColumnKey(column))
     ])
   );
-  const normalizeNumber = createNumberNormalizer(file);
   const maxCellCount = getMaxCellCount(file);
 
   return ({ lineNumber, cells }) => {
     const getText = (column: PidColumn): string =>
       unescapeCsvText(cells[indexByColumn.get(column) ?? -1] ?? '');
+    const normalizeNumber = (text: string): string =>
+      String(parseNumber(text, lineNumber) ?? text);
 
     return {
       checkCellCount() {
@@ -54,11 +57,9 @@ export function createRowReaderFactory(
         }
       },
       getText,
-      getNumberText: column => normalizeNumber(getText(column), lineNumber),
+      getNumberText: column => normalizeNumber(getText(column)),
       getExpression: column =>
-        replaceDecimalCommas(getText(column), numberText =>
-          normalizeNumber(numberText, lineNumber)
-        ),
+        replaceDecimalCommas(getText(column), normalizeNumber),
       getBoolean: (column, blankValue) =>
         parseBoolean(column, getText(column), blankValue),
       getChoice: (column, choices, blankValue) =>
@@ -80,31 +81,6 @@ function getMaxCellCount({ headerCells, rows }: PidFile): number {
   );
 
   return isPadded ? Infinity : headerCells.length;
-}
-
-function createNumberNormalizer({
-  delimiter,
-  rows
-}: PidFile): (text: string, lineNumber: number) => string {
-  const parseNumber = createCsvNumberParser();
-  const hasDecimalCommas =
-    delimiter === ';' ||
-    rows.some(({ cells }) =>
-      cells.some(
-        cell =>
-          COMMA_NUMBER_PATTERN.test(cell) && !GROUPED_NUMBER_PATTERN.test(cell)
-      )
-    );
-
-  return (text, lineNumber) => {
-    if (!hasDecimalCommas && GROUPED_NUMBER_PATTERN.test(text)) {
-      throw new UserError(
-        `Line ${lineNumber} has “${text}”, where the comma could mark decimals or thousands. Use a decimal point and no thousands separators.`
-      );
-    }
-
-    return String(parseNumber(text, lineNumber) ?? text);
-  };
 }
 
 function parseBoolean(

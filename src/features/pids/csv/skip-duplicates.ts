@@ -1,6 +1,6 @@
 import { describeDuplicateVariable } from '../pid-list-rules';
 import type { PidDefinition } from '../pid.types';
-import { getAddedRows } from './added-rows';
+import { getAddedRows, type AddedRow } from './added-rows';
 import type { ImportRow } from './import.types';
 
 const VALUE_FIELDS = [
@@ -12,6 +12,7 @@ const VALUE_FIELDS = [
   'scale',
   'offset'
 ] as const;
+const DIFFERENCE_TEXT = ', with another unit or formula';
 
 export function skipListedPids(
   rows: readonly ImportRow[],
@@ -24,18 +25,16 @@ export function skipListedPids(
 
     if (listedPid) {
       // Only an equal PID may stand in for this row in the file's expressions.
-      const isEqual = VALUE_FIELDS.every(
-        field => listedPid[field] === row.definition[field]
-      );
+      const isEqual = hasSameDecoding(listedPid, row.definition);
 
       row.variable = isEqual ? listedPid.variable : null;
-      row.skipReason = `Duplicate: already in your list as variable “${listedPid.variable}”${isEqual ? '' : ', with another unit or formula'}.`;
+      row.skipReason = `Duplicate: already in your list as variable “${listedPid.variable}”${isEqual ? '' : DIFFERENCE_TEXT}.`;
     }
   }
 }
 
 export function skipRepeatedRows(rows: readonly ImportRow[]): void {
-  const firstRowsByKey = new Map<string, ImportRow>();
+  const firstRowsByKey = new Map<string, AddedRow>();
 
   for (const row of getAddedRows(rows)) {
     const key = getDuplicateKey(row.definition);
@@ -46,9 +45,14 @@ export function skipRepeatedRows(rows: readonly ImportRow[]): void {
       continue;
     }
 
-    row.skipReason = `Duplicate of line ${firstRow.lineNumber}.`;
+    const isEqual =
+      hasSameDecoding(firstRow.definition, row.definition) &&
+      firstRow.definition.expression === row.definition.expression;
 
-    if (row.alias === firstRow.alias) {
+    row.skipReason = `Duplicate of line ${firstRow.lineNumber}${isEqual ? '' : DIFFERENCE_TEXT}.`;
+
+    // An unequal row keeps its alias, so no expression reads the wrong one.
+    if (isEqual && row.alias === firstRow.alias) {
       row.alias = '';
     }
   }
@@ -71,6 +75,10 @@ export function skipUsedVariables(
       row.skipReason = describeDuplicateVariable(row.alias, ownerName);
     }
   }
+}
+
+function hasSameDecoding(first: PidDefinition, second: PidDefinition): boolean {
+  return VALUE_FIELDS.every(field => first[field] === second[field]);
 }
 
 function getDuplicateKey(pid: PidDefinition): string {

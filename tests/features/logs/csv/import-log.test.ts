@@ -56,6 +56,11 @@ test.each([
   ],
   ['an upper-case time header with a unit', CLEAN.replace('Time', 'TIME (s)')],
   ['units in square brackets', CLEAN.replace('(rpm)', '[rpm]')],
+  ['no space before a unit', CLEAN.replace(' (rpm)', '[rpm]')],
+  ...['Time[s]', 'time_sec', 'Seconds'].map(name => [
+    `the time header ${name}`,
+    CLEAN.replace('Time', name)
+  ]),
   ['a late start', CLEAN.replaceAll('\n0', '\n4540')],
   [
     'milliseconds',
@@ -98,6 +103,21 @@ test.each([
     'time that goes back',
     `Title\n${CLEAN}0.01,1,1\n`,
     'Line 6: time goes back from 0.08 to 0.01'
+  ],
+  [
+    'time that goes back after a quoted line break',
+    'Time,Note,A\n0,"two\nlines",1\n1,,1\n0.5,,1\n',
+    'Line 5: time goes back'
+  ],
+  [
+    'uneven milliseconds without a unit',
+    `Time,A\n${[0, 2, 40, 80, 120, 160, 200, 240, 280, 320].join(',1\n')},1\n`,
+    'Time rises by 40'
+  ],
+  [
+    'a thousands separator and no decimals',
+    'Time (ms),RPM\n0,"3,000"\n40,"3,020"\n',
+    'Line 2 has “3,000”, where “,” could mark decimals or thousands'
   ],
   ['time that never advances', 'Time,A\n1,1\n1,2\n', 'does not advance'],
   [
@@ -201,6 +221,12 @@ test('a column of text is unread, with a notice', async () => {
     values: [[NaN], [1]],
     notices: [expect.stringContaining('empty: Date')]
   });
+});
+
+test('an array index is part of the name, not a unit', async () => {
+  expect((await logs.importText('Time,nl[0]\n0,1\n')).labels).toEqual([
+    ['nl[0]', '']
+  ]);
 });
 
 test('range and decimals come from the values', async () => {

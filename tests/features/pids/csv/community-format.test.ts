@@ -190,6 +190,19 @@ describe('several rows', () => {
     expect(getSkipReasons(plan)).toEqual(['Duplicate of line 2.']);
   });
 
+  it('does not guess between duplicate rows with different equations', () => {
+    const plan = importRows([
+      SOURCE_ROW,
+      { ...SOURCE_ROW, Equation: 'x / 10' },
+      createCalculatedRow('m')
+    ]);
+
+    expect(getSkipReasons(plan)).toEqual([
+      'Duplicate of line 2, with another unit or formula.',
+      'Needs “m”, which lines 2 and 3 both define.'
+    ]);
+  });
+
   it('does not guess between two rows with one variable', () => {
     const rows = [SOURCE_ROW, { 'Assign To': 'm' }, createCalculatedRow('m')];
 

@@ -94,6 +94,14 @@ it('refuses a comma that could group thousands', () => {
   ).toThrow('Line 2 has “8,000”');
 });
 
+it('refuses a point that could group thousands between semicolons', () => {
+  const header = CLEAN_LIST.split('\n')[0].replaceAll(',', ';');
+
+  expect(() =>
+    importText(`${header}\nSpeed;r;22;engine;F40C;2;false;1;0;rpm;0;8.000;`)
+  ).toThrow('Line 2 has “8.000”');
+});
+
 it('skips a row whose cells an unquoted comma has shifted', () => {
   const plan = importText(COMMUNITY_LIST.replace('-1,2,', '-1,2,5,'));
 
