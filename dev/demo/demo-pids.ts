@@ -22,7 +22,10 @@ const DEMO_ROWS: readonly DemoRow[] = [
   ['Engine Speed', 'r', createCarPid(0xf40c), 'rpm', 0, 8000, 0, 'Default|ROUND|1', { warnMax: 6900 }],
   ['Boost', 'b', createCalculatedPid('(m - amb) / 100'), 'bar', -1, 2.5, 2, 'Default|ROUND|0;Airflow|ROUND|0', { warnMax: 2.05 }],
   ['Pedal', 'p', createCarPid(0x1070), '%', 0, 100, 0, 'Airflow|BAR_H'],
+  ['Knock Cyl 1', 'ka', createCarPid(0xd0019884), '°', 0, -5, 1, 'Ignition|BAR_H|0', KNOCK_LIMIT],
   ['Knock Cyl 2', 'kb', createCarPid(0x200b), '°', 0, -5, 1, 'Default|BAR_H;Ignition|BAR_H|1', KNOCK_LIMIT],
+  ['Knock Cyl 3', 'kc', createCarPid(0xd0019886), '°', 0, -5, 1, 'Ignition|BAR_H|2', KNOCK_LIMIT],
+  ['Knock Cyl 4', 'kd', createCarPid(0xd0019887), '°', 0, -5, 1, 'Ignition|BAR_H|3', KNOCK_LIMIT],
   ['Lambda', 'l', createCarPid(0x10c0), 'λ', 0.6, 1.3, 2, 'Default|BAR_H;Fuel|ROUND|0', { warnMax: 1.1 }],
   ['Intake Temp', 'iat', createCarPid(0x1001), '°C', 0, 70, 0, 'Default|BAR_V', { warnMax: 60 }],
   ['Gear', 'g', createCarPid(0x210f), 'gear', 0, 7, 0, 'Default|NUMBER'],
@@ -43,9 +46,6 @@ const DEMO_ROWS: readonly DemoRow[] = [
   ['Injection Time', 'inj', createCarPid(0xd0013b16), 'ms', 0, 10, 1, 'Fuel|BAR_H'],
   ['Ethanol Content', 'eth', createCarPid(0xf452), '%', 0, 100, 0, 'Fuel', { enabled: false }],
 
-  ['Knock Cyl 1', 'ka', createCarPid(0xd0019884), '°', 0, -5, 1, 'Ignition|BAR_H|0', KNOCK_LIMIT],
-  ['Knock Cyl 3', 'kc', createCarPid(0xd0019886), '°', 0, -5, 1, 'Ignition|BAR_H|2', KNOCK_LIMIT],
-  ['Knock Cyl 4', 'kd', createCarPid(0xd0019887), '°', 0, -5, 1, 'Ignition|BAR_H|3', KNOCK_LIMIT],
   ['Torque', 'tq', createCarPid(0xd0015344), 'Nm', -50, 550, 0, 'Ignition|ROUND|5'],
 
   ['Clutch 1 Pressure', 'ca', createCarPid(0x38eb, 'transmission'), 'bar', 0, 20, 1, 'DSG|ROUND'],

@@ -22,7 +22,7 @@ test('connect: scanning, connecting and failed', async ({ preview, page }) => {
   await page.getByRole('button', { name: ADAPTER_ROW }).click();
   await preview.captureScreen('connect-connecting');
 
-  await page.getByText('Couldn’t connect').waitFor({ timeout: 20_000 });
+  await page.getByText('Could not connect').waitFor({ timeout: 20_000 });
   await preview.captureScreen('connect-failed');
 });
 
@@ -35,7 +35,7 @@ test('connect: connected, ignition off and last used', async ({
   await preview.captureScreen('connect-connected');
 
   await preview.evaluate(({ simulator }) => simulator.setIgnition(false));
-  await page.getByText('The car isn’t answering').waitFor();
+  await page.getByText('The car is not answering').waitFor();
   await preview.captureScreen('connect-ignition-off');
 
   await preview.pressButton('Disconnect');

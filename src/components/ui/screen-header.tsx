@@ -34,8 +34,6 @@ export function ScreenHeader({
           variant={onBack ? 'title' : 'display'}
           role="heading"
           numberOfLines={1}
-          // The large title is above every enlarged size already.
-          allowFontScaling={onBack !== undefined}
           className="flex-1"
         >
           {title}

@@ -50,10 +50,22 @@ const VARIANT_METRICS: Record<
   overline: { weight: 'medium', lineHeight: 16, letterSpacing: 0.6 }
 };
 
-/** The typeface's space is too narrow to set a middle dot apart from its neighbours. */
-function widenSeparators(children: ReactNode): ReactNode {
+/** Headings grow less than body text, so that they keep their order of size. */
+const HEADING_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1,
+  headline: 1.2,
+  title: 1.3
+};
+
+/**
+ * Widens the spaces around a middle dot, which the typeface sets too tightly,
+ * and keeps a number on one line with its unit.
+ */
+function adjustSpaces(children: ReactNode): ReactNode {
   return typeof children === 'string'
-    ? children.replaceAll(' · ', '\u00A0\u00A0·\u00A0 ')
+    ? children
+        .replaceAll(' · ', '\u00A0\u00A0·\u00A0 ')
+        .replace(/(\d) /g, '$1\u00A0')
     : children;
 }
 
@@ -75,7 +87,10 @@ export function Text({
   children,
   ...props
 }: TextProps): ReactElement {
-  const maxFontScale = useMaxFontScale();
+  const maxFontScale = Math.min(
+    useMaxFontScale(),
+    HEADING_MAX_FONT_SCALES[variant] ?? Infinity
+  );
   const { weight: defaultWeight, ...metrics } = VARIANT_METRICS[variant];
 
   return (
@@ -95,7 +110,7 @@ export function Text({
       ]}
       {...props}
     >
-      {widenSeparators(children)}
+      {adjustSpaces(children)}
     </StyledText>
   );
 }

@@ -70,7 +70,7 @@ test('a failed attempt says so, and a second tap can succeed', async () => {
     simulator.setConnectFailing(true)
   );
   await tapAdapter(app);
-  expect(screen.getByText('Couldn’t connect')).toBeOnTheScreen();
+  expect(screen.getByText('Could not connect')).toBeOnTheScreen();
 
   app.simulator.setConnectFailing(false);
   await tapAdapter(app);
@@ -92,7 +92,7 @@ test('Cancel ends an attempt', async () => {
 
 test.each([
   ['outdated', 'Adapter firmware is too old'],
-  ['incompatible', 'Adapter firmware isn’t supported']
+  ['incompatible', 'Adapter firmware is not supported']
 ])('%s firmware blocks until the user scans again', async (firmware, title) => {
   const app = await openConnectScreen(undefined, {
     simulatorOptions: { firmware }

@@ -44,7 +44,7 @@ it.each([
 });
 
 it.each([
-  ['upstream', 'not reported'],
+  ['upstream', 'Not reported'],
   ['fork', 'v1.12']
 ])(
   'shows the version of %s firmware as "%s"',

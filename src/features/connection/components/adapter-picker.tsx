@@ -62,7 +62,7 @@ export function AdapterPicker({
         <Notice
           icon={CircleAlertIcon}
           tone="danger"
-          title="Couldn’t connect"
+          title="Could not connect"
           description="Check that the adapter is plugged in and that no other app is using it, then tap it again."
         />
       )}

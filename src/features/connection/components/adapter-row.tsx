@@ -58,7 +58,9 @@ export function AdapterRow({
         </Text>
       </View>
       {rssi !== null && <SignalStrength rssi={rssi} />}
-      <Icon icon={ChevronRightIcon} tone="mutedForeground" size={18} />
+      {!isTextLarge && (
+        <Icon icon={ChevronRightIcon} tone="mutedForeground" size={18} />
+      )}
     </Pressable>
   );
 }

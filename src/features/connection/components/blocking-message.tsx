@@ -94,8 +94,8 @@ export function BlockingMessage({
         <EmptyState
           icon={CpuIcon}
           iconTone="danger"
-          title="Adapter firmware isn’t supported"
-          description={`The adapter connected but didn’t answer. Unplug it and plug it back in. If that doesn’t help, flash it with BridgeLEG v${MIN_FIRMWARE_VERSION} or later.`}
+          title="Adapter firmware is not supported"
+          description={`The adapter connected but did not answer. Unplug it and plug it back in. If that does not help, flash it with BridgeLEG v${MIN_FIRMWARE_VERSION} or later.`}
         >
           <Button label="Scan again" variant="secondary" onPress={onRetry} />
         </EmptyState>

@@ -1,13 +1,11 @@
 import BluetoothConnectedIcon from 'lucide-react-native/icons/bluetooth-connected';
 import KeyRoundIcon from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
-import { ListRow } from '../../../components/ui/list-row';
 import { Notice } from '../../../components/ui/notice';
 import { Section } from '../../../components/ui/section';
+import { ValueRow } from '../../../components/ui/value-row';
 import { usePreference } from '../../preferences/preferences.context';
 import type { ConnectionState } from '../connection.types';
-
-const NOT_REPORTED_TEXT = 'Not reported';
 
 export function ConnectedDetails({
   state: { calibration, linkLossCause }
@@ -22,7 +20,7 @@ export function ConnectedDetails({
         <Notice
           icon={KeyRoundIcon}
           tone="warning"
-          title="The car isn’t answering"
+          title="The car is not answering"
           description="The adapter is connected. Turn the ignition on and the gauges start by themselves."
         />
       ) : (
@@ -35,26 +33,20 @@ export function ConnectedDetails({
       )}
       {adapter && (
         <Section title="Adapter">
-          <ListRow title="Name" subtitle={adapter.name} />
-          <ListRow
-            title="Firmware"
-            subtitle={adapter.firmwareVersion ?? NOT_REPORTED_TEXT}
-          />
+          <ValueRow title="Name" value={adapter.name} />
+          <ValueRow title="Firmware" value={adapter.firmwareVersion} />
         </Section>
       )}
       {calibration && (
         <Section title="Engine ECU">
-          <ListRow
-            title="Part number"
-            subtitle={calibration.partNumber ?? NOT_REPORTED_TEXT}
-          />
-          <ListRow
+          <ValueRow title="Part number" value={calibration.partNumber} />
+          <ValueRow
             title="Software version"
-            subtitle={calibration.softwareVersion ?? NOT_REPORTED_TEXT}
+            value={calibration.softwareVersion}
           />
-          <ListRow
-            title="Calibration checksum (CVN)"
-            subtitle={calibration.verificationNumber ?? NOT_REPORTED_TEXT}
+          <ValueRow
+            title="Checksum (CVN)"
+            value={calibration.verificationNumber}
           />
         </Section>
       )}

@@ -6,6 +6,7 @@ import { Text, type Tone } from '../../../components/ui/text';
 import { getDecimalPlaces } from '../../../lib/channel';
 import { formatReading } from '../../../lib/format';
 import { MAX_COMPACT_FONT_SCALE } from '../../../theme/font-scale';
+import { DEGREE_UNIT } from '../../gauges/drawing/gauge-drawing';
 import { describeReading } from '../../gauges/gauge-label';
 import { unpackReading, type Reading } from '../../gauges/reading';
 import type { DisplayGauge } from '../display-gauge';
@@ -56,6 +57,8 @@ const SummaryRow = memo(function SummaryRow({
 }: SummaryRowProps): ReactElement {
   const { channel, fault } = gauge;
   const tone: Tone = isWarning ? 'danger' : 'foreground';
+  // In the small unit column, a degree sign would pass for a full stop.
+  const valueSuffix = channel.unit === DEGREE_UNIT ? DEGREE_UNIT : '';
   const [valueText, minText, maxText] = [
     reading.value,
     reading.min,
@@ -84,9 +87,8 @@ const SummaryRow = memo(function SummaryRow({
           weight="bold"
           tone={fault ? 'warning' : tone}
           isTabular
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
-          {fault?.title ?? valueText}
+          {fault?.title ?? valueText + valueSuffix}
         </Text>
         <Text
           variant="caption"
@@ -95,7 +97,7 @@ const SummaryRow = memo(function SummaryRow({
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           className="w-11"
         >
-          {fault ? '' : channel.unit}
+          {fault || valueSuffix ? '' : channel.unit}
         </Text>
       </View>
     </View>

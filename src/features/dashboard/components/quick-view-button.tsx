@@ -3,6 +3,7 @@ import MaximizeIcon from 'lucide-react-native/icons/maximize';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/ui/button';
 import { Sheet } from '../../../components/ui/sheet';
+import { Text } from '../../../components/ui/text';
 import { playImpactHaptic } from '../../../lib/haptics';
 import type { GaugeTab } from '../gauge-tabs';
 import { useIsScreenVisible } from '../hooks/use-is-screen-visible';
@@ -47,6 +48,10 @@ export function QuickViewButton({ tab }: { tab: GaugeTab }): ReactElement {
           onPress={openFullScreen}
         />
         <GaugeSummary tab={tab} isVisible={isScreenVisible} />
+        <Text variant="label" tone="mutedForeground">
+          Hold any gauge to reset every min and max. Hold Quick View to go
+          straight to full screen.
+        </Text>
       </Sheet>
     </>
   );

@@ -21,12 +21,12 @@ const CONTENTS: Record<
   adapterLost: {
     icon: BluetoothOffIcon,
     tone: 'warning',
-    description: 'Trying again by itself.'
+    description: 'Reconnecting by itself.'
   },
   ignitionOff: {
     icon: KeyRoundIcon,
     tone: 'warning',
-    description: 'Switch it on to resume.'
+    description: 'Turn it on to resume.'
   },
   connecting: {
     icon: BluetoothSearchingIcon,

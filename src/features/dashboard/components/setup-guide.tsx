@@ -99,7 +99,7 @@ function AdapterStep(): ReactElement {
       description={
         isConnected
           ? 'Connected. Gauges go live as soon as you have PIDs.'
-          : 'Plug your Macchina A0 or clone, with BridgeLEG firmware, into the OBD port and switch the ignition on.'
+          : 'Plug your Macchina A0 or clone, with BridgeLEG firmware, into the OBD port and turn the ignition on.'
       }
     >
       {!isConnected && (

@@ -80,7 +80,6 @@ export function LoggingSettingsScreen({
       footer={
         <Button
           label="Save"
-          size="large"
           isLoading={formState.isSubmitting}
           onPress={() => handleSubmit(saveConfig)()}
         />

@@ -6,6 +6,7 @@ import { View } from 'react-native-css/components';
 import { Icon, type LucideIcon } from '../../../components/ui/icon';
 import { Section } from '../../../components/ui/section';
 import { Text, type Tone } from '../../../components/ui/text';
+import { useIsTextLarge } from '../../../components/ui/use-is-text-large';
 import type {
   ComparisonChange,
   PullComparison
@@ -29,6 +30,7 @@ function ChangeRow({
   differenceText,
   verdict
 }: ComparisonChange): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const { tone, icon } = VERDICT_STYLES[verdict];
   const verdictText = verdict === 'neutral' ? '' : `, ${verdict}`;
 
@@ -38,7 +40,13 @@ function ChangeRow({
       aria-label={`${label}: ${baselineText} before, ${candidateText} after, ${differenceText}${verdictText}`}
       className="min-h-12 flex-row items-center gap-2 border-b border-border py-2"
     >
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+      <View
+        className={
+          isTextLarge
+            ? 'flex-1'
+            : 'flex-1 flex-row flex-wrap items-center justify-between gap-x-2'
+        }
+      >
         <Text className="shrink">{label}</Text>
         <Text
           variant="label"

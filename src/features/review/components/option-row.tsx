@@ -1,10 +1,8 @@
-import CheckIcon from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native-css/components';
-import { Icon } from '../../../components/ui/icon';
 import { Pressable } from '../../../components/ui/pressable';
+import { SelectionMark } from '../../../components/ui/selection-mark';
 import { Text } from '../../../components/ui/text';
-import { mergeClassNames } from '../../../lib/class-names';
 import { playSelectionHaptic } from '../../../lib/haptics';
 
 interface OptionRowProps {
@@ -36,15 +34,7 @@ export function OptionRow({
       }}
       className="min-h-12 flex-row items-center gap-3 border-b border-border py-2"
     >
-      <View
-        className={mergeClassNames(
-          'h-6 w-6 items-center justify-center border',
-          role === 'radio' ? 'rounded-full' : 'rounded-sm',
-          isChecked ? 'border-accent bg-accent' : 'border-muted-foreground'
-        )}
-      >
-        {isChecked && <Icon icon={CheckIcon} tone="onFill" size={16} />}
-      </View>
+      <SelectionMark kind={role} isChecked={isChecked} />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
         <Text weight="medium" className="shrink">
           {label}

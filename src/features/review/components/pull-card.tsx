@@ -4,6 +4,7 @@ import { View } from 'react-native-css/components';
 import { Icon } from '../../../components/ui/icon';
 import { Pressable } from '../../../components/ui/pressable';
 import { Text } from '../../../components/ui/text';
+import { useIsTextLarge } from '../../../components/ui/use-is-text-large';
 import { useServices } from '../../../platform/services.context';
 import { SeriesMarker } from '../../graph/components/series-marker';
 import {
@@ -34,6 +35,7 @@ export function PullCard({
   onPress
 }: PullCardProps): ReactElement {
   const nowMs = useServices().clock.getEpochMs();
+  const isTextLarge = useIsTextLarge();
   const title = getLogTitle(session);
   const conditions = [
     formatLogDay(session.startedAt, nowMs),
@@ -60,7 +62,7 @@ export function PullCard({
         </Text>
         <Text
           weight="semiBold"
-          numberOfLines={1}
+          numberOfLines={isTextLarge ? undefined : 1}
           ellipsizeMode="middle"
           className="flex-1"
         >

@@ -5,33 +5,10 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { ListRow } from '../../../components/ui/list-row';
 import { Section } from '../../../components/ui/section';
-import { Text } from '../../../components/ui/text';
+import { ValueRow } from '../../../components/ui/value-row';
 import { useConnection } from '../../connection/connection.context';
 import { usePreference } from '../../preferences/preferences.context';
 import { SwitchRow } from './preference-rows';
-
-function DetailRow({
-  title,
-  value
-}: {
-  title: string;
-  value: string;
-}): ReactElement {
-  return (
-    <ListRow
-      title={title}
-      trailing={
-        <Text
-          tone="mutedForeground"
-          selectable
-          className="max-w-[60%] text-right"
-        >
-          {value}
-        </Text>
-      }
-    />
-  );
-}
 
 export function AdapterSection(): ReactElement {
   const navigation = useNavigation();
@@ -55,14 +32,9 @@ export function AdapterSection(): ReactElement {
         subtitle={isConnected ? 'Connected' : idleStatus}
         onPress={() => navigation.navigate('Connect')}
       />
-      {adapter && (
-        <DetailRow
-          title="Firmware"
-          value={adapter.firmwareVersion ?? 'not reported'}
-        />
-      )}
+      {adapter && <ValueRow title="Firmware" value={adapter.firmwareVersion} />}
       {engineSoftware !== '' && (
-        <DetailRow title="ECU software" value={engineSoftware} />
+        <ValueRow title="ECU software" value={engineSoftware} />
       )}
       <SwitchRow
         preferenceKey="autoConnect"

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import CircleIcon from 'lucide-react-native/icons/circle';
-import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native-css/components';
-import { Icon } from '../../../../components/ui/icon';
 import { Pressable } from '../../../../components/ui/pressable';
+import { SelectionMark } from '../../../../components/ui/selection-mark';
 import { Switch } from '../../../../components/ui/switch';
 import { Text } from '../../../../components/ui/text';
 import { playImpactHaptic } from '../../../../lib/haptics';
@@ -87,11 +85,8 @@ export const SelectablePidRow = memo(function SelectablePidRow({
       onPress={() => onToggleSelection(summary.pid.id)}
       className={ROW_CLASS_NAME}
     >
-      <View className="w-11 items-center">
-        <Icon
-          icon={isSelected ? CircleCheckIcon : CircleIcon}
-          tone={isSelected ? 'accentText' : 'mutedForeground'}
-        />
+      <View className="w-11 pl-3">
+        <SelectionMark kind="checkbox" isChecked={isSelected} />
       </View>
       <View className={BODY_CLASS_NAME}>
         <PidSummary {...summary} />

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native-css/components';
 import { Icon } from '../../../../components/ui/icon';
 import { Text } from '../../../../components/ui/text';
-import { MAX_COMPACT_FONT_SCALE } from '../../../../theme/font-scale';
+import { useIsTextLarge } from '../../../../components/ui/use-is-text-large';
 import { describePid } from '../../describe-pid';
 import type { Pid } from '../../pid.types';
 import { parseTabField } from '../../tab-field';
@@ -39,20 +39,18 @@ export function PidSummary({
   pid,
   hasDisabledInput
 }: PidSummaryProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const tone = pid.enabled ? 'foreground' : 'mutedForeground';
 
   return (
     <>
-      <View className="min-h-8 min-w-10 items-center justify-center rounded-sm bg-muted px-1">
-        <Text
-          variant="label"
-          weight="semiBold"
-          tone={tone}
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        >
-          {pid.variable}
-        </Text>
-      </View>
+      {!isTextLarge && (
+        <View className="min-h-8 min-w-10 items-center justify-center rounded-sm bg-muted px-1">
+          <Text variant="label" weight="semiBold" tone={tone}>
+            {pid.variable}
+          </Text>
+        </View>
+      )}
       <View className="flex-1 py-2">
         <View className="flex-row items-center gap-1.5">
           <Text weight="medium" tone={tone} className="shrink">
@@ -71,9 +69,11 @@ export function PidSummary({
           variant="caption"
           weight="regular"
           tone="mutedForeground"
-          numberOfLines={4}
+          numberOfLines={3}
         >
-          {describePid(pid)}
+          {isTextLarge
+            ? `${pid.variable} · ${describePid(pid)}`
+            : describePid(pid)}
         </Text>
         {hasDisabledInput && (
           <Text variant="caption" tone="warning">
