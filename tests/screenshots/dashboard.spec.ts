@@ -1,32 +1,13 @@
 import { LONG_PID_LIST } from '../features/dashboard/dashboard-pids';
+import {
+  freezeAtKnock,
+  openFullScreen,
+  openLiveDashboard
+} from '../support/demo-scenes';
 import { expect, test } from '../support/preview';
 
-const LONG_PRESS = { delay: 800 };
 const LANDSCAPE_VIEWPORT = { width: 844, height: 390 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
-
-async function openLiveDashboard(page, preview) {
-  await preview.open();
-  await expect(
-    page.getByRole('button', { name: /^Adapter: Live/ })
-  ).toBeVisible();
-}
-
-/** Freezes the drive in a logged pull, just as cylinder 2 knocks. */
-async function freezeAtKnock(preview) {
-  await preview.evaluate(({ runtime, simulator }) => {
-    runtime.recorder.arm();
-    simulator.startPull({ hasKnock: true });
-
-    return new Promise(resolve => {
-      const unsubscribe = runtime.liveValues.warnings.onExcursionStart(() => {
-        simulator.setDriveFrozen(true);
-        unsubscribe();
-        resolve();
-      });
-    });
-  });
-}
 
 /** Replaces the list with 100 PIDs that have long names and 7-digit values. */
 async function loadOverfullList(preview) {
@@ -54,12 +35,6 @@ async function loadOverfullList(preview) {
   });
 }
 
-async function openFullScreen(page, viewport) {
-  await page.getByRole('button', { name: 'Quick View' }).click(LONG_PRESS);
-  await page.setViewportSize(viewport);
-  await expect(page.getByTestId('quick-view')).toBeVisible();
-}
-
 test('first launch', async ({ page, preview }) => {
   await preview.open('empty');
   await preview.captureScreen('dashboard-first-launch');
@@ -76,6 +51,9 @@ test('a pull with knock', async ({ page, preview }) => {
   await preview.captureScreen('dashboard');
   await freezeAtKnock(preview);
   await preview.captureScreen('dashboard-warning');
+  await preview.openTab('Logs');
+  await preview.captureScreen('logs-warning');
+  await preview.openTab('Dashboard');
   await preview.openTab('Airflow');
   await preview.captureScreen('dashboard-airflow');
   await preview.openTab('Default');

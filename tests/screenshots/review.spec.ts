@@ -3,6 +3,7 @@ import {
   createPullLog,
   storeLog
 } from '../features/review/log-fixture';
+import { openComparison } from '../support/demo-scenes';
 import { test } from '../support/preview';
 
 const LANDSCAPE = { width: 844, height: 390 };
@@ -128,8 +129,7 @@ test('Log Detail of a deleted log', async ({ page, preview }) => {
 
 test('Compare', async ({ page, preview }) => {
   await openLastLog(page, preview, [REVISION_6, REVISION_7]);
-  await preview.pressButton('Compare');
-  await page.getByRole('heading', { name: /^What changed/ }).waitFor();
+  await openComparison(page, preview);
   await preview.captureScreen('compare');
   await captureSizes(page, preview, 'compare');
 });
@@ -138,6 +138,7 @@ test('Compare with other pulls', async ({ page, preview }) => {
   await openLastLog(page, preview, [REVISION_6, REVISION_7]);
   await preview.pressButton('Compare');
   await page.getByRole('button', { name: /^Before:/ }).click();
+  await page.getByRole('radio', { name: /^Pull 2/ }).waitFor();
   await preview.captureScreen('compare-picker');
 
   await page.getByRole('radio', { name: /^Pull 2/ }).click();
