@@ -13,24 +13,18 @@ export interface LogExportOptions extends TransferControl {
   files: FileService;
 }
 
-/** A number is written in the shortest form that reads back the same. */
+/**
+ * `JSON.stringify` writes the shortest form that reads back as the same number,
+ * faster than `join` does, and writes an unread value as "null".
+ */
 function formatBlock({ timesMs, channelValues }: LogBlock): string {
-  const channelCount = channelValues.length;
-  const cells = new Array<number>(channelCount + 1).fill(0);
-  let text = '';
+  const timesSeconds = timesMs.map(timeMs => Math.round(timeMs * 1000) / 1e6);
+  const columns = [timesSeconds, ...channelValues];
+  const lines = Array.from(timesMs, (_, rowIndex) =>
+    JSON.stringify(columns.map(column => column[rowIndex])).slice(1, -1)
+  );
 
-  for (let rowIndex = 0; rowIndex < timesMs.length; rowIndex++) {
-    cells[0] = Math.round(timesMs[rowIndex] * 1000) / 1e6;
-
-    for (let index = 0; index < channelCount; index++) {
-      cells[index + 1] = channelValues[index][rowIndex];
-    }
-
-    text += `${cells.join(',')}\n`;
-  }
-
-  // One pass over the text costs less than testing each value for unread.
-  return text.replace(/NaN/g, '');
+  return [...lines, ''].join('\n').replaceAll('null', '');
 }
 
 /**
