@@ -60,8 +60,13 @@ function getMaxAxisLabelLength(lanes: readonly ChartLane[]): number {
   return Math.max(MIN_AXIS_LABEL_LENGTH, ...labelLengths);
 }
 
-function getSeriesPerReadoutRow(unscaledWidth: number): number {
-  if (unscaledWidth < NARROW_READOUT_WIDTH) {
+function getSeriesPerReadoutRow(
+  lanes: readonly ChartLane[],
+  unscaledWidth: number
+): number {
+  const hasSeriesNames = lanes.some(({ title }) => title === null);
+
+  if (hasSeriesNames && unscaledWidth < NARROW_READOUT_WIDTH) {
     return 1;
   }
 
@@ -74,7 +79,7 @@ export function computeChartLayout(
 ): ChartLayout {
   const axisFontSize = AXIS_FONT_SIZE * fontScale;
   const readoutRowHeight = Math.ceil(READOUT_ROW_HEIGHT * fontScale);
-  const seriesPerReadoutRow = getSeriesPerReadoutRow(width / fontScale);
+  const seriesPerReadoutRow = getSeriesPerReadoutRow(lanes, width / fontScale);
   const readoutHeights = lanes.map(
     ({ series }) =>
       Math.ceil(series.length / seriesPerReadoutRow) * readoutRowHeight

@@ -3,7 +3,6 @@ import { View } from 'react-native-css/components';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Text } from '../../../components/ui/text';
 import type { ChartController } from '../chart-controller';
-import { MAX_CHART_FONT_SCALE } from '../chart-layout';
 import type { ChartXAxis } from '../chart.types';
 import { createHorizontalPan } from '../horizontal-pan';
 import { getSpan, type Interval } from '../interval';
@@ -60,7 +59,7 @@ export function ViewportScrollbar({
               weight="regular"
               tone="mutedForeground"
               numberOfLines={2}
-              maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
+              allowFontScaling={false}
               className="text-right"
             >
               Pinch to zoom
