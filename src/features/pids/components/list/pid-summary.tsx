@@ -41,18 +41,20 @@ export function PidSummary({
 }: PidSummaryProps): ReactElement {
   const isTextLarge = useIsTextLarge();
   const tone = pid.enabled ? 'foreground' : 'mutedForeground';
+  const variableBadge = (
+    <View className="min-h-8 min-w-10 items-center justify-center rounded-sm bg-muted px-1">
+      <Text variant="label" weight="semiBold" tone={tone}>
+        {pid.variable}
+      </Text>
+    </View>
+  );
 
   return (
     <>
-      {!isTextLarge && (
-        <View className="min-h-8 min-w-10 items-center justify-center rounded-sm bg-muted px-1">
-          <Text variant="label" weight="semiBold" tone={tone}>
-            {pid.variable}
-          </Text>
-        </View>
-      )}
+      {!isTextLarge && variableBadge}
       <View className="flex-1 py-2">
         <View className="flex-row items-center gap-1.5">
+          {isTextLarge && variableBadge}
           <Text weight="medium" tone={tone} className="shrink">
             {pid.name}
           </Text>
@@ -71,9 +73,7 @@ export function PidSummary({
           tone="mutedForeground"
           numberOfLines={3}
         >
-          {isTextLarge
-            ? `${pid.variable} · ${describePid(pid)}`
-            : describePid(pid)}
+          {describePid(pid)}
         </Text>
         {hasDisabledInput && (
           <Text variant="caption" tone="warning">
