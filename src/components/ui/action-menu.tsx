@@ -1,7 +1,11 @@
 import EllipsisIcon from 'lucide-react-native/icons/ellipsis';
 import { useRef, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View, type ViewStyle } from 'react-native';
-import { ScrollView } from 'react-native-css/components';
+import {
+  useWindowDimensions,
+  type View as NativeView,
+  type ViewStyle
+} from 'react-native';
+import { ScrollView, View } from 'react-native-css/components';
 import { Icon, type LucideIcon } from './icon';
 import { IconButton } from './icon-button';
 import { Overlay } from './overlay';
@@ -27,7 +31,7 @@ interface ActionMenuProps {
 /** An ellipsis button that opens a short list of actions beside itself. */
 export function ActionMenu({ label, actions }: ActionMenuProps): ReactElement {
   const windowSize = useWindowDimensions();
-  const anchorRef = useRef<View>(null);
+  const anchorRef = useRef<NativeView>(null);
   const [isOpen, setIsOpen] = useState(false);
   const [position, setPosition] = useState<ViewStyle>({});
 
@@ -53,39 +57,41 @@ export function ActionMenu({ label, actions }: ActionMenuProps): ReactElement {
       <IconButton label={label} icon={EllipsisIcon} onPress={openMenu} />
       {isOpen && (
         <Overlay onDismiss={() => setIsOpen(false)}>
-          <ScrollView
+          {/* On a phone, a ScrollView with a `style` loses its classes. */}
+          <View
             role="menu"
             style={position}
             className="absolute max-w-[92%] min-w-56 rounded-lg border border-border bg-card"
-            contentContainerClassName="py-1"
           >
-            {actions.map(action => (
-              <Pressable
-                key={action.label}
-                role="menuitem"
-                aria-label={action.label}
-                disabled={action.disabled}
-                onPress={() => {
-                  setIsOpen(false);
-                  action.onPress();
-                }}
-                className="min-h-12 flex-row items-center gap-3 px-4"
-              >
-                <Icon
-                  icon={action.icon}
-                  tone={action.isDestructive ? 'danger' : 'mutedForeground'}
-                  size={18}
-                />
-                <Text
-                  weight="medium"
-                  tone={action.isDestructive ? 'danger' : 'foreground'}
-                  className="shrink"
+            <ScrollView contentContainerClassName="py-1">
+              {actions.map(action => (
+                <Pressable
+                  key={action.label}
+                  role="menuitem"
+                  aria-label={action.label}
+                  disabled={action.disabled}
+                  onPress={() => {
+                    setIsOpen(false);
+                    action.onPress();
+                  }}
+                  className="min-h-12 flex-row items-center gap-3 px-4"
                 >
-                  {action.label}
-                </Text>
-              </Pressable>
-            ))}
-          </ScrollView>
+                  <Icon
+                    icon={action.icon}
+                    tone={action.isDestructive ? 'danger' : 'mutedForeground'}
+                    size={18}
+                  />
+                  <Text
+                    weight="medium"
+                    tone={action.isDestructive ? 'danger' : 'foreground'}
+                    className="shrink"
+                  >
+                    {action.label}
+                  </Text>
+                </Pressable>
+              ))}
+            </ScrollView>
+          </View>
         </Overlay>
       )}
     </View>

@@ -28,9 +28,13 @@ export function Overlay({ onDismiss, children }: OverlayProps): ReactElement {
 
   return (
     <Portal hostName={HOST_NAME}>
-      <Animated.View entering={FADE_ENTRANCE} style={styles.layer}>
+      <Animated.View
+        aria-modal
+        accessibilityViewIsModal
+        entering={FADE_ENTRANCE}
+        style={styles.layer}
+      >
         <View
-          aria-modal
           onAccessibilityEscape={onDismiss}
           className="flex-1 items-center justify-center"
         >

@@ -51,7 +51,7 @@ export function DataSection(): ReactElement {
       <Notice
         icon={ShieldCheckIcon}
         title="Everything stays on this phone"
-        description="Boostscope has no account and makes no network calls. A file leaves only when you export it."
+        description="Boostscope has no account, makes no network calls and shares a file only when you export it."
       />
       <Button
         label="Reset all data"
