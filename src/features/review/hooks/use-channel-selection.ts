@@ -36,7 +36,7 @@ export function useChannelSelection(
     [channels, roles.knock]
   );
   const [selectedIndexes, setSelectedIndexes] = useState<readonly number[]>(
-    () => restore(getRememberedNames())
+    () => getRestoredIndexes(getRememberedNames())
   );
   const laneGroups = useMemo(
     () => groupLanes(selectedIndexes, context),
@@ -47,13 +47,13 @@ export function useChannelSelection(
     return preferences.store.getState().graphChannelNames;
   }
 
-  function restore(names: readonly string[]): number[] {
+  function getRestoredIndexes(names: readonly string[]): number[] {
     const defaultIndexes = getDefaultChannelIndexes(channels, roles);
 
     return restoreSelection(names, defaultIndexes, context);
   }
 
-  function select(indexes: number[], graphChannelNames: string[]): void {
+  function saveSelection(indexes: number[], graphChannelNames: string[]): void {
     setSelectedIndexes(indexes);
     preferences
       .update({ graphChannelNames })
@@ -70,13 +70,13 @@ export function useChannelSelection(
       const indexes = toggleChannel(selectedIndexes, channelIndex, context);
 
       if (indexes) {
-        select(
+        saveSelection(
           indexes,
           mergeRememberedNames(getRememberedNames(), indexes, channels)
         );
       }
     },
-    reset: () => select(restore([]), []),
+    reset: () => saveSelection(getRestoredIndexes([]), []),
     reveal: channelIndexes =>
       setSelectedIndexes(
         revealChannels(selectedIndexes, channelIndexes, context)
