@@ -91,7 +91,7 @@ export function createRadio({
   }
 
   /** Runs `deliver` at the next connection event, if the link still stands. */
-  function transmit(sentMs: number, deliver: () => void): void {
+  function transmitPacket(sentMs: number, deliver: () => void): void {
     const intervalMs = link.connectionIntervalMs;
     const sendingConnection = connection;
 
@@ -110,7 +110,7 @@ export function createRadio({
     adapter.subscribe({
       mtu: connection.mtu,
       notify: packet =>
-        transmit(timeline.getTimeMs(), () =>
+        transmitPacket(timeline.getTimeMs(), () =>
           channel.deliver(Uint8Array.from(packet))
         )
     });
@@ -141,18 +141,20 @@ export function createRadio({
         const radioError = getRadioError();
 
         if (radioError !== null || conditions.isConnectFailing) {
-          settle(
+          settleConnect(
             radioError ?? new Error(`Device ${deviceId} refused to connect`)
           );
         } else if (adapter !== null) {
           openConnection(adapter);
-          settle(null);
+          settleConnect(null);
         } else if (timeline.getTimeMs() >= timeoutMs) {
-          settle(new Error(`Connect timed out after ${CONNECT_TIMEOUT_MS} ms`));
+          settleConnect(
+            new Error(`Connect timed out after ${CONNECT_TIMEOUT_MS} ms`)
+          );
         }
       });
 
-      function settle(error: Error | null): void {
+      function settleConnect(error: Error | null): void {
         stopAttempts();
         cancelConnect = null;
 
@@ -163,7 +165,7 @@ export function createRadio({
         }
       }
 
-      cancelConnect = () => settle(new Error('Connect was cancelled'));
+      cancelConnect = () => settleConnect(new Error('Connect was cancelled'));
     });
   }
 
@@ -185,7 +187,7 @@ export function createRadio({
       throw new Error(`packet length ${bytes.length} exceeds MTU ${mtu}`);
     }
 
-    transmit(timeline.getHostTimeMs(), () => adapter.handleWrite(bytes));
+    transmitPacket(timeline.getHostTimeMs(), () => adapter.handleWrite(bytes));
   }
 
   const transport: AdapterTransport = {

@@ -11,7 +11,7 @@ export function createFakeBleManager() {
   const callNames = [];
   let subscriptionCount = 0;
 
-  function subscribe(emitter, listener) {
+  function subscribeListener(emitter, listener) {
     const unsubscribe = emitter.subscribe(eventArguments =>
       listener(...eventArguments)
     );
@@ -33,17 +33,17 @@ export function createFakeBleManager() {
     writeCharacteristicWithoutResponseForDevice: async () => ({}),
     cancelDeviceConnection: async () => ({}),
     startDeviceScan: async (_uuids, _options, listener) =>
-      void subscribe(events.scan, listener),
+      void subscribeListener(events.scan, listener),
     stopDeviceScan: async () => {},
-    onStateChange: listener => subscribe(events.state, listener),
+    onStateChange: listener => subscribeListener(events.state, listener),
     onDeviceDisconnected: (_deviceId, listener) =>
-      subscribe(events.disconnection, listener),
+      subscribeListener(events.disconnection, listener),
     monitorCharacteristicForDevice: (
       _deviceId,
       _service,
       _characteristic,
       listener
-    ) => subscribe(events.notification, listener)
+    ) => subscribeListener(events.notification, listener)
   };
   const manager = Object.fromEntries(
     Object.entries(implementations).map(([name, implementation]) => [

@@ -17,7 +17,7 @@ function createClient(repliesByPacket = {}) {
   const notifications = createEmitter();
   const abortController = new AbortController();
   const writtenPackets = [];
-  const notify = hex => notifications.emit(toBytes(hex));
+  const emitNotification = hex => notifications.emit(toBytes(hex));
   const transport = {
     getMtu: () => 185,
     onNotify: notifications.subscribe,
@@ -26,7 +26,7 @@ function createClient(repliesByPacket = {}) {
       writtenPackets.push(toHex(packet));
 
       if (replyHex) {
-        clock.scheduleTimeout(() => notify(replyHex), 30);
+        clock.scheduleTimeout(() => emitNotification(replyHex), 30);
       }
     }
   };
@@ -36,7 +36,7 @@ function createClient(repliesByPacket = {}) {
     signal: abortController.signal
   });
 
-  async function settle(promise) {
+  async function settlePromise(promise) {
     await clock.advance(30_000);
 
     return promise;
@@ -48,8 +48,8 @@ function createClient(repliesByPacket = {}) {
     transport,
     abortController,
     writtenPackets,
-    notify,
-    settle
+    emitNotification,
+    settlePromise
   };
 }
 
@@ -60,21 +60,21 @@ describe('a request', () => {
     ['another service', 'F1 00 E007 E807 0300 7F3E13'],
     ['a polled request', 'F1 00 0100 FEFF 0500 62F40C0001']
   ])('ignores the reply of %s', async (_, replyHex) => {
-    const { client, notify, settle } = createClient();
+    const { client, emitNotification, settlePromise } = createClient();
     const reply = client.sendRequest(READ_RPM);
 
-    notify(replyHex);
+    emitNotification(replyHex);
 
-    expect(await settle(reply)).toEqual({ kind: 'noReply' });
+    expect(await settlePromise(reply)).toEqual({ kind: 'noReply' });
   });
 
   test('waits past its timeout after "response pending"', async () => {
-    const { client, clock, notify } = createClient();
+    const { client, clock, emitNotification } = createClient();
     const reply = client.sendRequest(READ_RPM);
 
-    notify('F1 00 E007 E807 0300 7F2278');
+    emitNotification('F1 00 E007 E807 0300 7F2278');
     await clock.advance(4000);
-    notify('F1 00 E007 E807 0500 62F40C2EE0');
+    emitNotification('F1 00 E007 E807 0500 62F40C2EE0');
 
     expect(await reply).toEqual({
       kind: 'positive',
@@ -83,11 +83,11 @@ describe('a request', () => {
   });
 
   test('gives up on a controller that stays pending', async () => {
-    const { client, clock, notify } = createClient();
+    const { client, clock, emitNotification } = createClient();
     const reply = client.sendRequest(READ_RPM);
 
     for (let second = 0; second < 10; second += 1) {
-      notify('F1 00 E007 E807 0300 7F2278');
+      emitNotification('F1 00 E007 E807 0300 7F2278');
       await clock.advance(1000);
     }
 
@@ -95,10 +95,10 @@ describe('a request', () => {
   });
 
   test('times out when its write fails', async () => {
-    const { client, transport, settle } = createClient();
+    const { client, transport, settlePromise } = createClient();
     transport.write = () => Promise.reject(new Error('GATT error 133'));
 
-    expect(await settle(client.sendRequest(READ_RPM))).toEqual({
+    expect(await settlePromise(client.sendRequest(READ_RPM))).toEqual({
       kind: 'noReply'
     });
   });
@@ -116,11 +116,11 @@ describe('a request', () => {
 
 describe('the firmware probe', () => {
   test('stops polling and reads two settings', async () => {
-    const { client, settle, writtenPackets } = createClient({
+    const { client, settlePromise, writtenPackets } = createClient({
       [GET_DELAY]: DELAY_REPLY
     });
 
-    expect(await settle(probeFirmware(client))).toEqual({
+    expect(await settlePromise(probeFirmware(client))).toEqual({
       kind: 'compatible',
       firmwareVersion: null
     });
@@ -139,33 +139,33 @@ describe('the firmware probe', () => {
     ['v0.1', 'firmwareTooOld'],
     ['v0.19', 'firmwareTooOld']
   ])('judges version %s as a decimal', async (firmwareVersion, kind) => {
-    const { client, settle } = createClient({
+    const { client, settlePromise } = createClient({
       [GET_DELAY]: DELAY_REPLY,
       [GET_VERSION]: `F1 95 0000 0000 0${firmwareVersion.length}00 ${toHex(firmwareVersion)}`
     });
 
-    expect(await settle(probeFirmware(client))).toEqual({
+    expect(await settlePromise(probeFirmware(client))).toEqual({
       kind,
       firmwareVersion
     });
   });
 
   test('takes a clone’s zero bytes as "not reported"', async () => {
-    const { client, settle } = createClient({
+    const { client, settlePromise } = createClient({
       [GET_DELAY]: 'F1 C3 0000 0000 0200 1400',
       [GET_VERSION]: 'F1 D5 0000 0000 0400 00000000'
     });
 
-    expect(await settle(probeFirmware(client))).toEqual({
+    expect(await settlePromise(probeFirmware(client))).toEqual({
       kind: 'compatible',
       firmwareVersion: null
     });
   });
 
   test('blocks after three unanswered reads', async () => {
-    const { client, settle, writtenPackets } = createClient();
+    const { client, settlePromise, writtenPackets } = createClient();
 
-    expect(await settle(probeFirmware(client))).toEqual({
+    expect(await settlePromise(probeFirmware(client))).toEqual({
       kind: 'incompatibleAdapter'
     });
     expect(writtenPackets.slice(1)).toEqual(Array(3).fill(GET_DELAY));
@@ -173,13 +173,13 @@ describe('the firmware probe', () => {
 });
 
 test('the calibration keeps the fields that the ECU answers', async () => {
-  const { client, settle, writtenPackets } = createClient({
+  const { client, settlePromise, writtenPackets } = createClient({
     F100E807E007030022F187: `F1 00 E007 E807 0E00 62F187 ${toHex('5G0906259L ')}`,
     F100E807E007030022F189: 'F1 00 E007 E807 0300 7F2231',
     F100E807E007030022F806: 'F1 00 E007 E807 0700 62F806 0A1B2C3D'
   });
 
-  expect(await settle(readCalibration(client))).toEqual({
+  expect(await settlePromise(readCalibration(client))).toEqual({
     partNumber: '5G0906259L',
     softwareVersion: null,
     verificationNumber: '0A1B2C3D',

@@ -36,7 +36,7 @@ function createPackets(payload, index, mtu) {
   return packets.map(packet => Uint8Array.from(packet));
 }
 
-function reassemble(packets) {
+function reassemblePackets(packets) {
   const frames = [];
   packets.forEach(createFrameReassembler(frame => frames.push(frame)));
 
@@ -50,9 +50,9 @@ test('returns every payload at any MTU', () => {
         createPackets(payload, index, mtu)
       );
 
-      expect(reassemble(packets).map(({ payload }) => toHex(payload))).toEqual(
-        payloads.map(toHex)
-      );
+      expect(
+        reassemblePackets(packets).map(({ payload }) => toHex(payload))
+      ).toEqual(payloads.map(toHex));
     }),
     OPTIONS
   );
@@ -70,7 +70,7 @@ test('a lost packet costs its own frame and no other', () => {
         );
         const [lost] = entries.splice(lossSeed % entries.length, 1);
 
-        const frames = reassemble(entries.map(({ packet }) => packet));
+        const frames = reassemblePackets(entries.map(({ packet }) => packet));
 
         expect(
           frames
@@ -98,7 +98,7 @@ test('a frame after any garbage is intact', () => {
       fc.array(garbageArbitrary),
       payloadsArbitrary,
       (garbage, [payload]) => {
-        const frames = reassemble([
+        const frames = reassemblePackets([
           ...garbage,
           ...createPackets(payload, 0, 23)
         ]);
@@ -113,7 +113,7 @@ test('a frame after any garbage is intact', () => {
 test('a frame that loses a piece is reported with its header and prefix', () => {
   const packets = createPackets(new Uint8Array(40).fill(7), 9, 23);
 
-  const frames = reassemble([packets[0], packets[2]]);
+  const frames = reassemblePackets([packets[0], packets[2]]);
 
   expect(frames).toEqual([
     {
@@ -129,7 +129,7 @@ test('a frame that loses a piece is reported with its header and prefix', () => 
 test('a continuation of the wrong size is not appended', () => {
   const [first, second] = createPackets(new Uint8Array(40), 0, 23);
 
-  const frames = reassemble([first, toBytes('F2 01 AA BB'), second]);
+  const frames = reassemblePackets([first, toBytes('F2 01 AA BB'), second]);
 
   expect(frames.map(frame => frame.isTruncated)).toEqual([true]);
 });

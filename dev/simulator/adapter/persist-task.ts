@@ -50,7 +50,7 @@ export function createPersistTask({
       : Math.max(sleepEndMs, replyTimeMs);
   }
 
-  function sleep(wakeMs: number, durationMs: number): void {
+  function suspendTask(wakeMs: number, durationMs: number): void {
     replyTimeMs = null;
     sleepEndMs = Math.max(
       wakeMs,
@@ -63,7 +63,7 @@ export function createPersistTask({
     const wholeMs = Math.floor(wakeMs);
     const delayMs = getDelayMs();
     deadlineMs = Math.max(Math.min(deadlineMs, wholeMs) + delayMs, wholeMs + 1);
-    sleep(wakeMs, deadlineMs - wholeMs);
+    suspendTask(wakeMs, deadlineMs - wholeMs);
     nextIndex %= requests.length;
     sendRequest(requests[nextIndex]);
     nextIndex += 1;
@@ -89,7 +89,7 @@ export function createPersistTask({
     const cycleMs = REPLY_TIMEOUT_MS + floorToTick(delayMs);
     const lastWakeMs = getWakeMs() + Math.floor(elapsedMs / cycleMs) * cycleMs;
     deadlineMs = Math.floor(lastWakeMs) + delayMs;
-    sleep(lastWakeMs, delayMs);
+    suspendTask(lastWakeMs, delayMs);
   }
 
   return {

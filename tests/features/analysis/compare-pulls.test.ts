@@ -34,7 +34,7 @@ async function createSource(signals) {
   return { columns, roles, pull: pulls[0] };
 }
 
-async function compare(
+async function compareLogs(
   baseline,
   candidate,
   units = 'metric',
@@ -57,7 +57,7 @@ async function compare(
 }
 
 test('the table gives what changed over the common range', async () => {
-  const { rpms, table, notes } = await compare(
+  const { rpms, table, notes } = await compareLogs(
     { [BOOST]: createPulse(0, 0.3, 9, 1.5) },
     {
       [RPM]: createRamp([0, 3200], [6, 6800]),
@@ -80,7 +80,7 @@ test('the table gives what changed over the common range', async () => {
 });
 
 test('values are overlaid by engine speed, not by time', async () => {
-  const { rpms, series } = await compare(
+  const { rpms, series } = await compareLogs(
     { [BOOST]: createRamp([0, 0], [6, 3]) },
     {
       [RPM]: createRamp([0, 3000], [3, 6000]),
@@ -95,7 +95,7 @@ test('values are overlaid by engine speed, not by time', async () => {
 
 test('logs in different units are converted to the display units', async () => {
   expect(
-    await compare(
+    await compareLogs(
       {
         [BOOST]: undefined,
         'Boost (psi)': 20,
@@ -155,7 +155,7 @@ test.each([
 ])(
   '%s is left out of %p against %p, with the reason',
   async (label, baseline, candidate, reason) => {
-    const { table, notes } = await compare(baseline, candidate);
+    const { table, notes } = await compareLogs(baseline, candidate);
 
     expect(table[label]).toBeUndefined();
     expect(notes).toEqual([expect.stringContaining(reason)]);
@@ -172,7 +172,7 @@ test.each([
 ])(
   'time is compared in an unnumbered gear when %s',
   async (_, baseline, candidate) => {
-    expect((await compare(baseline, candidate)).table.Time).toBe(
+    expect((await compareLogs(baseline, candidate)).table.Time).toBe(
       '6.00 to 6.00: 0.00 s, neutral'
     );
   }
@@ -180,7 +180,7 @@ test.each([
 
 test('a head start is noted, and its time is not called better', async () => {
   expect(
-    await compare({}, { [RPM]: createRamp([0, 2000], [6, 6000]) })
+    await compareLogs({}, { [RPM]: createRamp([0, 2000], [6, 6000]) })
   ).toMatchObject({
     table: { Time: '6.00 to 4.50: -1.50 s, neutral' },
     notes: [expect.stringContaining('1,000 rpm earlier')]
@@ -188,7 +188,7 @@ test('a head start is noted, and its time is not called better', async () => {
 });
 
 test('absolute pressures are compared when only those are shared', async () => {
-  const { table } = await compare(
+  const { table } = await compareLogs(
     { [BOOST]: undefined, 'PUT (kPa)': 250 },
     { 'PUT (kPa)': 260, 'PUT SP (kPa)': 260 }
   );
@@ -198,7 +198,7 @@ test('absolute pressures are compared when only those are shared', async () => {
 
 test('pulls without a common range are not compared', async () => {
   expect(
-    await compare({ [RPM]: createRamp([0, 1500], [6, 2900]) }, {})
+    await compareLogs({ [RPM]: createRamp([0, 1500], [6, 2900]) }, {})
   ).toMatchObject({
     series: [],
     changes: [],
@@ -207,7 +207,7 @@ test('pulls without a common range are not compared', async () => {
 });
 
 test('a further channel is overlaid once', async () => {
-  const { series } = await compare({}, {}, 'metric', ['IAT', 'Boost']);
+  const { series } = await compareLogs({}, {}, 'metric', ['IAT', 'Boost']);
 
   expect(series.map(({ label }) => label)).toEqual([
     'Boost',

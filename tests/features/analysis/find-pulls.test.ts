@@ -10,7 +10,7 @@ const PEDAL = 'Pedal (%)';
 const GEAR = 'Gear (gear)';
 const UPSHIFT_RPM = createRamp([0, 3000], [3, 6000], [3.2, 4400], [6, 5800]);
 
-function analyze(signals = {}) {
+function analyzeSignals(signals = {}) {
   const columns = createColumns(6, {
     [RPM]: createRamp([0, 3000], [6, 6000]),
     [PEDAL]: 100,
@@ -22,12 +22,15 @@ function analyze(signals = {}) {
 }
 
 async function findSpans(signals) {
-  return (await analyze(signals)).pulls.map(pull => [pull.startMs, pull.endMs]);
+  return (await analyzeSignals(signals)).pulls.map(pull => [
+    pull.startMs,
+    pull.endMs
+  ]);
 }
 
 test('a pull spans the rows at 90 % pedal or more', async () => {
   expect(
-    (await analyze({ [PEDAL]: createPulse(1, 5.01, 90, 89.9) })).pulls
+    (await analyzeSignals({ [PEDAL]: createPulse(1, 5.01, 90, 89.9) })).pulls
   ).toMatchObject([
     { startMs: 1000, endMs: 5000, startRpm: 3500, endRpm: 5500, gear: 3 }
   ]);
@@ -150,7 +153,7 @@ test.each([
   ['is a code', { [GEAR]: 14 }],
   ['is unread', { [GEAR]: NaN }]
 ])('no gear is stated when the channel %s', async (_, signals) => {
-  expect((await analyze(signals)).pulls).toMatchObject([{ gear: null }]);
+  expect((await analyzeSignals(signals)).pulls).toMatchObject([{ gear: null }]);
 });
 
 test.each([
@@ -159,7 +162,7 @@ test.each([
   [{ [PEDAL]: NaN }, 'Pedal was never read'],
   [{ [PEDAL]: 40 }, 'Pedal at 90 % or more']
 ])('a log with %p explains why it has no pull', async (signals, reason) => {
-  expect(await analyze(signals)).toMatchObject({
+  expect(await analyzeSignals(signals)).toMatchObject({
     pulls: [],
     noPullsReason: expect.stringContaining(reason)
   });

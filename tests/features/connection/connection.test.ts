@@ -11,7 +11,7 @@ const LAST_ADAPTER = {
   lastConnectedAt: '2026-06-01T10:00:00.000Z'
 };
 
-function start(options = {}) {
+function startConnection(options = {}) {
   return startScenario(createEnginePids(2), options);
 }
 
@@ -29,7 +29,9 @@ describe('connect', () => {
   ])(
     'saves an adapter with %s firmware as the last used',
     async (firmware, firmwareVersion) => {
-      const scenario = await start({ simulatorOptions: { firmware } });
+      const scenario = await startConnection({
+        simulatorOptions: { firmware }
+      });
 
       expect(await tryConnect(scenario)).toBe(true);
       expect(scenario.runtime.preferences.store.getState().lastAdapter).toEqual(
@@ -48,7 +50,9 @@ describe('connect', () => {
   ])(
     'blocks %s firmware before any request to the car',
     async (firmware, error) => {
-      const scenario = await start({ simulatorOptions: { firmware } });
+      const scenario = await startConnection({
+        simulatorOptions: { firmware }
+      });
 
       expect(await tryConnect(scenario)).toBe(false);
       expect(scenario.getConnectionState()).toMatchObject({
@@ -77,7 +81,7 @@ describe('connect', () => {
   });
 
   test('reports a failed attempt and does not repeat it', async () => {
-    const scenario = await start();
+    const scenario = await startConnection();
     scenario.simulator.setConnectFailing(true);
 
     expect(await tryConnect(scenario)).toBe(false);
@@ -88,7 +92,7 @@ describe('connect', () => {
   });
 
   test('reads the calibration and never the VIN', async () => {
-    const scenario = await start();
+    const scenario = await startConnection();
 
     await scenario.connect();
 
@@ -104,7 +108,7 @@ describe('connect', () => {
   });
 
   test('succeeds with the ignition off, and says so', async () => {
-    const scenario = await start();
+    const scenario = await startConnection();
     scenario.simulator.setIgnition(false);
 
     expect(await tryConnect(scenario)).toBe(true);
@@ -115,7 +119,7 @@ describe('connect', () => {
   });
 
   test('a second tap replaces the first attempt', async () => {
-    const scenario = await start();
+    const scenario = await startConnection();
     const firstResult = scenario.runtime.connection.connect(SIMULATED_ADAPTER);
     await scenario.clock.advance(20);
 
@@ -125,7 +129,7 @@ describe('connect', () => {
   });
 
   test('is cancelled at once by a disconnect', async () => {
-    const scenario = await start();
+    const scenario = await startConnection();
     scenario.simulator.setAdapterPowered(false);
     const result = scenario.runtime.connection.connect(SIMULATED_ADAPTER);
     await scenario.clock.advance(1000);
@@ -142,7 +146,7 @@ describe('STmin', () => {
     simulator.getWrittenPackets().filter(hex => hex.startsWith('F181'));
 
   test('is sent to both controllers on connect', async () => {
-    const scenario = await start();
+    const scenario = await startConnection();
 
     await scenario.connect();
 
@@ -153,7 +157,7 @@ describe('STmin', () => {
   });
 
   test('is sent when it changes, even with the ignition off', async () => {
-    const scenario = await start();
+    const scenario = await startConnection();
     scenario.simulator.setIgnition(false);
     await tryConnect(scenario);
 
@@ -166,7 +170,7 @@ describe('STmin', () => {
   });
 
   test('is not sent when it is invalid', async () => {
-    const scenario = await start();
+    const scenario = await startConnection();
     await scenario.connect();
 
     await scenario.runtime.preferences.update({ stMinByte: 0x90 });
@@ -178,7 +182,7 @@ describe('STmin', () => {
 
 describe('link loss', () => {
   test('an adapter that is connected but mute counts as lost', async () => {
-    const scenario = await start();
+    const scenario = await startConnection();
     await scenario.connect();
 
     scenario.simulator.holdNotifications();
@@ -190,7 +194,7 @@ describe('link loss', () => {
   });
 
   test('two timeouts in a row are no link loss', async () => {
-    const scenario = await start();
+    const scenario = await startConnection();
     await scenario.connect();
     const causes = new Set();
     scenario.runtime.connection.store.subscribe(state =>
@@ -226,7 +230,7 @@ describe('link loss', () => {
   );
 
   test('timestamps keep increasing after the adapter restarts', async () => {
-    const scenario = await start({
+    const scenario = await startConnection({
       simulatorOptions: { initialUptimeMs: 900_000 }
     });
     await scenario.connect();
@@ -243,7 +247,7 @@ describe('link loss', () => {
   });
 
   test('the link returns after Bluetooth was turned off and on', async () => {
-    const scenario = await start();
+    const scenario = await startConnection();
     await scenario.connect();
 
     scenario.simulator.setBluetoothState('off');
@@ -257,7 +261,7 @@ describe('link loss', () => {
   });
 
   test('the user’s disconnect ends reconnecting', async () => {
-    const scenario = await start();
+    const scenario = await startConnection();
     await scenario.connect();
     scenario.simulator.dropLink();
     await scenario.clock.advance(100);
@@ -273,7 +277,9 @@ describe('link loss', () => {
 });
 
 test('the last adapter is connected when it powers up a minute late', async () => {
-  const scenario = await start({ preferences: { lastAdapter: LAST_ADAPTER } });
+  const scenario = await startConnection({
+    preferences: { lastAdapter: LAST_ADAPTER }
+  });
   scenario.simulator.setAdapterPowered(false);
   scenario.runtime.connection.connectToLastAdapter();
   await scenario.clock.advance(60_000);
@@ -284,7 +290,7 @@ test('the last adapter is connected when it powers up a minute late', async () =
 });
 
 test('a stopped scan leaves no listener or timer', async () => {
-  const { runtime, simulator, clock } = await start();
+  const { runtime, simulator, clock } = await startConnection();
   runtime.connection.startScan();
   await clock.advance(2000);
 

@@ -5,7 +5,7 @@ import {
 } from '../../../src/features/graph/decimate-trace';
 import { createTestTrace } from './chart-fixtures';
 
-function decimate(trace, min, max, columnCount = 300) {
+function decimateRange(trace, min, max, columnCount = 300) {
   const viewport = { min, max };
 
   return decimateTrace(
@@ -20,7 +20,7 @@ function getYValues(polylines) {
 }
 
 test('keeps every sample when there are more columns than samples', () => {
-  expect(decimate(createTestTrace([1, 3, 2]), 0, 200)).toEqual([
+  expect(decimateRange(createTestTrace([1, 3, 2]), 0, 200)).toEqual([
     [
       { x: 0, y: 1 },
       { x: 100, y: 3 },
@@ -35,7 +35,9 @@ test.each([20_000_000, 13_000_000, 12_345_800])(
     const yValues = new Float64Array(200_000);
     yValues[123_457] = -3.4;
 
-    const [polyline] = getYValues(decimate(createTestTrace(yValues), 0, max));
+    const [polyline] = getYValues(
+      decimateRange(createTestTrace(yValues), 0, max)
+    );
 
     expect(Math.min(...polyline)).toBe(-3.4);
   }
@@ -44,7 +46,9 @@ test.each([20_000_000, 13_000_000, 12_345_800])(
 test('emits at most two points per column', () => {
   const yValues = Array.from({ length: 50_000 }, (_, index) => index % 7);
 
-  expect(decimate(createTestTrace(yValues), 0, 5e6).flat()).toHaveLength(600);
+  expect(decimateRange(createTestTrace(yValues), 0, 5e6).flat()).toHaveLength(
+    600
+  );
 });
 
 test('keeps the minimum and maximum of every column', () => {
@@ -57,7 +61,12 @@ test('keeps the minimum and maximum of every column', () => {
     fc.property(
       fc.array(valueArbitrary, { minLength: 200, maxLength: 200 }),
       yValues => {
-        const points = decimate(createTestTrace(yValues), 0, 20_000, 20).flat();
+        const points = decimateRange(
+          createTestTrace(yValues),
+          0,
+          20_000,
+          20
+        ).flat();
 
         for (let column = 0; column < 20; column++) {
           const expected = yValues
@@ -79,7 +88,7 @@ test('keeps the minimum and maximum of every column', () => {
 test('leaves a gap over unread samples', () => {
   const trace = createTestTrace([1, 2, NaN, NaN, 5, 6]);
 
-  expect(getYValues(decimate(trace, 0, 500))).toEqual([
+  expect(getYValues(decimateRange(trace, 0, 500))).toEqual([
     [1, 2],
     [5, 6]
   ]);
@@ -88,20 +97,20 @@ test('leaves a gap over unread samples', () => {
 test('leaves a gap over a step longer than maxXStep', () => {
   const trace = createTestTrace([1, 2, 3, 4], [0, 100, 5000, 5100]);
 
-  expect(getYValues(decimate(trace, 0, 5100))).toEqual([
+  expect(getYValues(decimateRange(trace, 0, 5100))).toEqual([
     [1, 2],
     [3, 4]
   ]);
 });
 
 test('keeps a sample between two gaps as a single point', () => {
-  expect(decimate(createTestTrace([NaN, 7, NaN]), 0, 200)).toEqual([
+  expect(decimateRange(createTestTrace([NaN, 7, NaN]), 0, 200)).toEqual([
     [{ x: 100, y: 7 }]
   ]);
 });
 
 test('continues the line to both edges of the viewport', () => {
-  expect(decimate(createTestTrace([0, 10, 30]), 50, 150)).toEqual([
+  expect(decimateRange(createTestTrace([0, 10, 30]), 50, 150)).toEqual([
     [
       { x: 50, y: 5 },
       { x: 100, y: 10 },
@@ -111,11 +120,11 @@ test('continues the line to both edges of the viewport', () => {
 });
 
 test('draws the line through a viewport that lies between two samples', () => {
-  expect(getYValues(decimate(createTestTrace([0, 100]), 25, 75))).toEqual([
+  expect(getYValues(decimateRange(createTestTrace([0, 100]), 25, 75))).toEqual([
     [25, 75]
   ]);
 });
 
 test('draws nothing for a trace without a read value', () => {
-  expect(decimate(createTestTrace([NaN, NaN, NaN]), 0, 200)).toEqual([]);
+  expect(decimateRange(createTestTrace([NaN, NaN, NaN]), 0, 200)).toEqual([]);
 });

@@ -54,7 +54,7 @@ export function ReconnectBanner(): ReactElement | null {
     return null;
   }
 
-  function reconnect(): void {
+  function reconnectAdapter(): void {
     playSelectionHaptic();
     connection.connectToLastAdapter();
 
@@ -76,7 +76,7 @@ export function ReconnectBanner(): ReactElement | null {
         <Button
           label={hasLastAdapter ? 'Reconnect' : 'Connect'}
           size="small"
-          onPress={reconnect}
+          onPress={reconnectAdapter}
         />
       }
     />

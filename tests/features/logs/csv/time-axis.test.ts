@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { buildTimeAxis } from '../../../../src/features/logs/csv/time-axis';
 
 /** Rounds as a 32-bit float of seconds does after 26 days. */
-const quantize = timeMs => Math.fround(2_250_000 + timeMs / 1000) * 1000;
+const quantizeTime = timeMs => Math.fround(2_250_000 + timeMs / 1000) * 1000;
 
 test('uneven times without a repeat are kept', () => {
   expect(buildTimeAxis([5000, 5044, 5080, 5300], true)).toEqual({
@@ -17,7 +17,7 @@ test('rebuilding keeps a pause where it was', () => {
     (_, index) => index * 40 + (index >= 150 ? 60_000 : 0)
   );
 
-  const { timesMs } = buildTimeAxis(trueTimesMs.map(quantize), true);
+  const { timesMs } = buildTimeAxis(trueTimesMs.map(quantizeTime), true);
 
   expect(
     Math.max(
