@@ -164,6 +164,23 @@ describe('the saved-log notice', () => {
     expect(screen.queryByText('Log saved')).toBeNull();
   });
 
+  it('is hidden while a newer log is being stored', async () => {
+    const { runtime, clock } = await recordLog();
+
+    await act(() =>
+      runtime.logs.createSession({
+        name: null,
+        startedAt: new Date(clock.getEpochMs()).toISOString(),
+        source: 'recorded',
+        channels: [],
+        equation: '',
+        calibration: null
+      })
+    );
+
+    expect(screen.queryByText('Log saved')).toBeNull();
+  });
+
   it('goes away by itself', async () => {
     const { advance } = await recordLog();
     expect(screen.getByText('Log saved')).toBeOnTheScreen();

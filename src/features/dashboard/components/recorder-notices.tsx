@@ -42,15 +42,16 @@ export function LogSavedNotice(): ReactElement | null {
   const navigation = useNavigation();
   const session = useRecentSession();
   const summary = useStore(useLogRepository().store, ({ summaries }) =>
-    summaries.find(({ id }) => id === session?.id)
+    summaries.find(({ source }) => source === 'recorded')
   );
   const isLogging = useStore(
     useRecorder().store,
     state => state.status === 'logging'
   );
 
-  // During the next pull the gauges need the space.
-  if (!session || !summary || isLogging) {
+  // During the next pull the gauges need the space, and until its rows are
+  // stored `session` is still the previous log.
+  if (!session || summary?.id !== session.id || isLogging) {
     return null;
   }
 
