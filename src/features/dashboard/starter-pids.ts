@@ -47,10 +47,11 @@ const KNOCK_PIDS = ['A', 'B', 'C', 'D'].map((letter, index) =>
 /**
  * Mode 22 values that an unpatched Simos18 reports. Sixteen are read, which
  * takes two requests and so keeps up with the default sample interval.
+ * Vehicle Speed lets a comparison confirm that two pulls share a gear.
  */
 // prettier-ignore
 export const STARTER_PIDS: readonly PidDefinition[] = [
-  definePid({ name: 'Boost', variable: 'b', mode: 'calculated', identifierHex: '', expression: '(map - amb) / 100', unit: 'bar', decimalPlaces: 2, rangeMin: -1, rangeMax: 2.5, tabField: 'Default|ROUND|0;Airflow|ROUND|0' }),
+  definePid({ name: 'Boost', variable: 'b', mode: 'calculated', identifierHex: '', expression: '(put - amb) / 100', unit: 'bar', decimalPlaces: 2, rangeMax: 2.5, tabField: 'Default|ROUND|0;Airflow|ROUND|0' }),
   definePid({ name: 'Engine Speed', variable: 'r', identifierHex: 'F40C', scale: 0.25, unit: 'rpm', decimalPlaces: 0, rangeMax: 8000, tabField: 'Default|ROUND|1' }),
   definePid({ name: 'Pedal', variable: 'p', identifierHex: '1070', scale: 100 / 1024, unit: '%', decimalPlaces: 0, tabField: 'Airflow|ROUND|1' }),
   definePid({ name: 'Lambda', variable: 'l', identifierHex: '10C0', scale: 1 / 1024, unit: 'λ', decimalPlaces: 2, rangeMin: 0.6, rangeMax: 1.4, tabField: 'Default|BAR_H;Fuel|ROUND' }),
@@ -60,7 +61,7 @@ export const STARTER_PIDS: readonly PidDefinition[] = [
   ...KNOCK_PIDS,
   definePid({ name: 'PUT', variable: 'put', identifierHex: '202A', scale: 0.1, unit: 'kPa', decimalPlaces: 0, rangeMax: 350, tabField: 'Airflow|BAR_H' }),
   definePid({ name: 'PUT SP', variable: 'pus', identifierHex: '2029', scale: 0.1, unit: 'kPa', decimalPlaces: 0, rangeMax: 350, tabField: 'Airflow|BAR_H' }),
-  definePid({ name: 'Manifold Pressure', variable: 'map', identifierHex: '39C0', scale: 0.1, unit: 'kPa', decimalPlaces: 0, rangeMax: 350, tabField: 'Airflow|BAR_H' }),
+  definePid({ name: 'Vehicle Speed', variable: 'v', identifierHex: '2033', scale: 0.01, unit: 'km/h', decimalPlaces: 0, rangeMax: 260, tabField: 'Airflow|NUMBER' }),
   definePid({ name: 'Ambient Pressure', variable: 'amb', identifierHex: '13CA', scale: 0.00829175, unit: 'kPa', decimalPlaces: 1, rangeMin: 60, rangeMax: 110, tabField: 'Airflow|NUMBER' }),
   definePid({ name: 'Fuel Pressure', variable: 'fp', identifierHex: '2027', scale: 0.1, unit: 'bar', decimalPlaces: 0, rangeMax: 250, tabField: 'Fuel|BAR_H' }),
   definePid({ name: 'Fuel Pressure SP', variable: 'fps', identifierHex: '293B', scale: 0.1, unit: 'bar', decimalPlaces: 0, rangeMax: 250, tabField: 'Fuel|BAR_H' })

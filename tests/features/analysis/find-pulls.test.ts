@@ -157,8 +157,8 @@ test.each([
 });
 
 test.each([
-  [{ [RPM]: undefined, 'Turbo Speed (rpm)': 3000 }, 'No engine speed channel'],
-  [{ [PEDAL]: undefined }, 'No pedal channel'],
+  [{ [RPM]: undefined, 'Turbo Speed (rpm)': 3000 }, 'No engine speed PID'],
+  [{ [PEDAL]: undefined }, 'No pedal PID'],
   [{ [PEDAL]: NaN }, 'Pedal was never read'],
   [{ [PEDAL]: 40 }, 'Pedal at 90 % or more']
 ])('a log with %p explains why it has no pull', async (signals, reason) => {
