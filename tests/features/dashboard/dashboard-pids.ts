@@ -30,10 +30,10 @@ export const LONG_PID_LIST = [
     '2028',
     '202F',
     '2032',
-    '2033',
     '209A',
     '20BA',
     '39A2',
+    '39C0',
     '437C',
     '4380'
   ].map((identifierHex, index) =>

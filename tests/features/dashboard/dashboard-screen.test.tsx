@@ -230,7 +230,7 @@ describe('the rate limit notice', () => {
 
     const { pids } = runtime.pidList.store.getState();
     expect(pids.filter(pid => pid.isPriority).map(pid => pid.variable)).toEqual(
-      ['r', 'ka', 'kb', 'kc', 'kd', 'map', 'amb']
+      ['r', 'ka', 'kb', 'kc', 'kd', 'put', 'amb']
     );
   });
 });

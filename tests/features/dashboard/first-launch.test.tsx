@@ -29,7 +29,7 @@ describe('the first launch', () => {
   it('leads from nothing to live gauges', async () => {
     const { simulator, advance } = await renderApp();
 
-    simulator.setVariable('manifoldKpa', 250);
+    simulator.setVariable('chargeKpa', 250);
     simulator.setVariable('ambientKpa', 100);
     await pressButton('Use the starter list');
     await pressButton('Connect');

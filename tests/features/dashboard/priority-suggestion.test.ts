@@ -15,7 +15,7 @@ describe('suggestPriorityPids', () => {
   it('suggests engine speed, the inputs of boost and each cylinder’s knock', () => {
     expect(suggestVariables()).toEqual([
       'r',
-      'map',
+      'put',
       'amb',
       'ka',
       'kb',
@@ -27,9 +27,9 @@ describe('suggestPriorityPids', () => {
   it('follows inputs through other calculated PIDs', () => {
     expect(
       suggestVariables({
-        map: { mode: 'calculated', identifierHex: '', expression: 'put' }
+        put: { mode: 'calculated', identifierHex: '', expression: 'pus' }
       })
-    ).toContain('put');
+    ).toContain('pus');
   });
 
   it('skips PIDs that have priority, are disabled or are read in mode 3E', () => {
@@ -39,7 +39,7 @@ describe('suggestPriorityPids', () => {
         ka: { enabled: false },
         kb: { mode: '3E', identifierHex: 'D0019885' }
       })
-    ).toEqual(['map', 'amb', 'kc', 'kd']);
+    ).toEqual(['put', 'amb', 'kc', 'kd']);
   });
 
   it('suggests nothing for a list of two requests, which would gain nothing', () => {
@@ -56,6 +56,6 @@ describe('suggestPriorityPids', () => {
         ls: withPriority,
         fp: withPriority
       })
-    ).toEqual(['r', 'map', 'amb', 'ka']);
+    ).toEqual(['r', 'put', 'amb', 'ka']);
   });
 });
