@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { parseDecimal } from '../../src/lib/decimal';
 
 it('reads any finite number with either decimal mark', () => {
