@@ -57,7 +57,11 @@ export function usePidImport(): PidImport {
           message={errorMessage}
           onDismiss={() => setErrorMessage(null)}
         >
-          <Button label="OK" variant="secondary" onPress={() => setErrorMessage(null)} />
+          <Button
+            label="OK"
+            variant="secondary"
+            onPress={() => setErrorMessage(null)}
+          />
         </Dialog>
       )}
     </>
