@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import { escapeCsvText } from '../../../lib/csv';
+import { ignoreRejection } from '../../../lib/errors';
 import type { FileService } from '../../../platform/services';
 import type { PidDefinition } from '../pid.types';
 import { getColumns, type PidColumn } from './pid-columns';
@@ -17,7 +18,8 @@ export async function exportPids(
   try {
     await file.appendText(formatPidCsv(pids));
   } catch (error) {
-    await file.discard();
+    // A failed cleanup must not replace the error of the write.
+    await file.discard().catch(ignoreRejection);
 
     throw error;
   }
