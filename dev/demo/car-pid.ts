@@ -1,3 +1,4 @@
+import { DEFAULT_PID_DEFINITION } from '../../src/features/pids/pid-fields';
 import type { PidDefinition } from '../../src/features/pids/pid.types';
 import type { Controller } from '../../src/protocol/controller';
 import {
@@ -7,33 +8,8 @@ import {
 } from '../simulator/car/measurement';
 import { INTEGER_TYPES } from '../simulator/car/signal';
 
-const DEFAULT_DEFINITION: PidDefinition = {
-  name: '',
-  variable: '',
-  mode: 'calculated',
-  controller: 'engine',
-  identifierHex: '',
-  byteLength: 2,
-  signed: false,
-  byteOrder: 'big',
-  valueType: 'integer',
-  scale: 1,
-  offset: 0,
-  expression: null,
-  unit: '',
-  isUnitFixed: false,
-  decimalPlaces: null,
-  rangeMin: 0,
-  rangeMax: 100,
-  warnMin: null,
-  warnMax: null,
-  tabField: '',
-  enabled: true,
-  isPriority: false
-};
-
 export function createCalculatedPid(expression: string): PidDefinition {
-  return { ...DEFAULT_DEFINITION, expression };
+  return { ...DEFAULT_PID_DEFINITION, mode: 'calculated', expression };
 }
 
 /** An unnamed PID that decodes `identifier` the way the simulated car sends it. */
@@ -51,7 +27,7 @@ export function createCarPid(
   const [, type, scale = 1, offset = 0] = signal;
 
   return {
-    ...DEFAULT_DEFINITION,
+    ...DEFAULT_PID_DEFINITION,
     mode: isRamAddress(identifier) ? '3E' : '22',
     controller,
     identifierHex,

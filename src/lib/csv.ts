@@ -23,6 +23,16 @@ export interface CsvRow {
   cells: string[];
 }
 
+/** True when `text` holds only white space and delimiters. */
+export function isBlankCsv(text: string): boolean {
+  return /^[\s,;]*$/.test(text);
+}
+
+/** Converts CRLF and CR to LF. */
+export function normalizeLineBreaks(text: string): string {
+  return text.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
+}
+
 export function countLineBreaks(text: string): number {
   return text.split('\n').length - 1;
 }

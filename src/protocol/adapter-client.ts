@@ -53,7 +53,7 @@ export interface AdapterClient {
   /** Appends `request` to a poll list. The adapter also sends it once. */
   addPollRequest(request: UdsRequest): Promise<UdsReply>;
   startPolling(): void;
-  /** Erases both poll lists and waits out the replies that are in flight. */
+  /** Erases both poll lists and drains the replies that are in flight. */
   stopPolling(): Promise<void>;
   onPolledReply(listener: (reply: PolledReply) => void): Unsubscribe;
   /** Resolves to the next whole reply, or to null on a timeout. */
@@ -72,7 +72,7 @@ function toPolledReply({ frame, origin }: ReceivedFrame): PolledReply | null {
 }
 
 /** Upstream firmware does not echo the setting number, so the length decides. */
-function getAnsweredSetting({ payload }: Frame): ReadableSetting {
+function identifySetting({ payload }: Frame): ReadableSetting {
   return payload.length === POLL_DELAY_BYTE_COUNT
     ? 'pollDelay'
     : 'firmwareVersion';
@@ -145,7 +145,7 @@ export function createAdapterClient(
     sendCommand({ kind: 'getSetting', setting });
 
     return waitForFrame(REPLY_TIMEOUT_MS, ({ frame, origin }) =>
-      origin.kind === 'setting' && getAnsweredSetting(frame) === setting
+      origin.kind === 'setting' && identifySetting(frame) === setting
         ? frame.payload
         : null
     );

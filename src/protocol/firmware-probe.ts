@@ -13,7 +13,7 @@ type FirmwareProbeResult =
   | { kind: 'incompatibleAdapter' };
 
 /** Uses a settings read, which needs no car and does not stop polling. */
-export async function isAdapterAnswering(
+export async function isAdapterResponding(
   client: AdapterClient
 ): Promise<boolean> {
   for (let attempt = 0; attempt < MAX_TIMEOUT_COUNT; attempt += 1) {
@@ -38,7 +38,7 @@ export async function probeFirmware(
 ): Promise<FirmwareProbeResult> {
   client.sendCommand({ kind: 'stopPolling', controller: 'engine' });
 
-  if (!(await isAdapterAnswering(client))) {
+  if (!(await isAdapterResponding(client))) {
     return { kind: 'incompatibleAdapter' };
   }
 

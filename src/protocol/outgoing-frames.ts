@@ -2,7 +2,7 @@
  * Builds every byte that the app sends. The adapter filters nothing, so a form
  * added here reaches the car: see "Write safety" in docs/adapter-protocol.md.
  */
-import { parseHex } from './bytes';
+import { formatHexNumber, parseHex } from './bytes';
 import type { Controller } from './controller';
 import {
   CAN_IDS,
@@ -75,7 +75,7 @@ export function isValidRamListEntry(entry: RamListEntry): boolean {
 }
 
 function encodeBigEndian(value: number, byteCount: number): number[] {
-  return parseHex(value.toString(16).padStart(byteCount * 2, '0'));
+  return parseHex(formatHexNumber(value, byteCount));
 }
 
 function encodeUint16(value: number): number[] {

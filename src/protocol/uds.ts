@@ -7,6 +7,12 @@ export const RAM_LIST_RESPONSE_ID = 0x7e;
 const NEGATIVE_RESPONSE_ID = 0x7f;
 const RESPONSE_PENDING_CODE = 0x78;
 
+/** Per read request, as in public logging clients. The real limits are unknown. */
+export const MAX_READ_IDENTIFIER_COUNT: Record<Controller, number> = {
+  engine: 8,
+  transmission: 6
+};
+
 /** The two mode 3E patches, by upload subfunction, in order of preference. */
 export const RAM_LIST_VARIANTS = ['3E02', '3E32'] as const;
 export type RamListVariant = (typeof RAM_LIST_VARIANTS)[number];

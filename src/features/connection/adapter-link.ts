@@ -63,7 +63,7 @@ export function createAdapterLink(options: ConnectionOptions): AdapterLink {
     const lastConnectedAt = new Date(clock.getEpochMs()).toISOString();
     const lastAdapter = { deviceId, name, firmwareVersion, lastConnectedAt };
 
-    // A full disk must not cost the connection.
+    // A failed write, as on a full disk, must not end the connection.
     preferences.update({ lastAdapter }).catch(ignoreRejection);
   }
 
@@ -92,7 +92,7 @@ export function createAdapterLink(options: ConnectionOptions): AdapterLink {
           saveLastAdapter(adapter, firmwareVersion);
           onConnect();
         },
-        onCarAnswer: calibration =>
+        onCarResponse: calibration =>
           updateState({ calibration, linkLossCause: null }),
         onIgnitionOff: () => updateState({ linkLossCause: 'ignitionOff' })
       });

@@ -46,7 +46,7 @@ export function createAdapterScanner(
   }));
   let abortController = new AbortController();
 
-  /** Keeps the order of discovery, so that no row moves under a finger. */
+  /** Keeps the order of discovery, so that no row moves during a tap. */
   function addAdapter(adapter: DiscoveredAdapter): void {
     const adapters = store.getState().discoveredAdapters;
     const known = adapters.find(

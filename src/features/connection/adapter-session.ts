@@ -11,7 +11,7 @@ import {
 } from '../../protocol/adapter-client';
 import type { AdapterTransport } from '../../protocol/adapter-transport';
 import {
-  isAdapterAnswering,
+  isAdapterResponding,
   MISROUTING_FIRMWARE_VERSION,
   probeFirmware
 } from '../../protocol/firmware-probe';
@@ -31,7 +31,7 @@ export interface ConnectionOptions {
 
 interface SessionListener {
   onConnect(firmwareVersion: string | null): void;
-  onCarAnswer(calibration: Calibration | null): void;
+  onCarResponse(calibration: Calibration | null): void;
   onIgnitionOff(): void;
 }
 
@@ -64,7 +64,7 @@ async function sampleWhileConnected(
   listener: SessionListener
 ): Promise<SessionEnd> {
   for (;;) {
-    const end = await sampler.sampleCar(client, listener.onCarAnswer);
+    const end = await sampler.sampleCar(client, listener.onCarResponse);
 
     if (end === 'transmissionMisrouted') {
       const firmwareVersion = MISROUTING_FIRMWARE_VERSION;
@@ -72,7 +72,7 @@ async function sampleWhileConnected(
       return { kind: 'firmwareTooOld', firmwareVersion };
     }
 
-    if (!(await isAdapterAnswering(client))) {
+    if (!(await isAdapterResponding(client))) {
       return { kind: 'adapterLost' };
     }
 

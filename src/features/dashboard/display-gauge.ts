@@ -4,6 +4,7 @@ import {
   type UnitConversion,
   type UnitSystem
 } from '../../lib/units';
+import { formatHexNumber } from '../../protocol/bytes';
 import { convertChannel } from '../gauges/display-channel';
 import type { Gauge, GaugeFault } from '../gauges/gauge.types';
 import type { Pid } from '../pids/pid.types';
@@ -33,7 +34,7 @@ function describeFault(fault: PidFault, pid: Pid): GaugeFault {
   switch (fault.kind) {
     case 'negativeResponse':
       return {
-        title: `ERR ${fault.code.toString(16).toUpperCase().padStart(2, '0')}`,
+        title: `ERR ${formatHexNumber(fault.code, 1)}`,
         detail: REFUSAL_MEANINGS[fault.code] ?? 'Refused by the controller'
       };
     case 'wrongLength':

@@ -1,3 +1,4 @@
+import { DEFAULT_PID_DEFINITION } from '../pids/pid-fields';
 import type { PidDefinition } from '../pids/pid.types';
 
 type StarterFields = Pick<
@@ -7,25 +8,7 @@ type StarterFields = Pick<
   Partial<PidDefinition>;
 
 function definePid(fields: StarterFields): PidDefinition {
-  return {
-    mode: '22',
-    controller: 'engine',
-    byteLength: 2,
-    signed: false,
-    byteOrder: 'big',
-    valueType: 'integer',
-    scale: 1,
-    offset: 0,
-    expression: null,
-    isUnitFixed: false,
-    rangeMin: 0,
-    rangeMax: 100,
-    warnMin: null,
-    warnMax: null,
-    enabled: true,
-    isPriority: false,
-    ...fields
-  };
+  return { ...DEFAULT_PID_DEFINITION, ...fields };
 }
 
 const KNOCK_PIDS = ['A', 'B', 'C', 'D'].map((letter, index) =>

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { parseDecimal } from '../../lib/decimal';
+import { formatHexNumber } from '../../protocol/bytes';
 import {
   decodeStMinMicroseconds,
   MAX_ADAPTER_STMIN_MICROSECONDS
@@ -42,7 +43,7 @@ export function createLoggingFormValues(
     stopDelayMs: String(config.stopDelayMs / 1000),
     intervalMs: String(config.intervalMs),
     preRollRows: String(config.preRollRows),
-    stMinByte: config.stMinByte.toString(16).toUpperCase().padStart(2, '0')
+    stMinByte: formatHexNumber(config.stMinByte, 1)
   };
 }
 

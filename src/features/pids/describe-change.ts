@@ -6,7 +6,7 @@ import type { Pid } from './pid.types';
 const MAX_LISTED_NAME_COUNT = 4;
 
 /** Everything that can refer to a variable. */
-export interface VariableUsers {
+export interface VariableConsumers {
   pids: readonly Pid[];
   equation: string;
 }
@@ -20,14 +20,14 @@ export function describeTargets(targets: readonly Pid[]): string {
 
 export function describeDeletion(
   targets: readonly Pid[],
-  users: VariableUsers
+  consumers: VariableConsumers
 ): string {
-  const dependents = findOtherDependents(targets, users.pids);
+  const dependents = findOtherDependents(targets, consumers.pids);
 
   return joinSentences(
     dependents.length > 0 &&
       `${describeDependents(dependents, targets)} and will be deleted too.`,
-    describeBrokenTrigger([...targets, ...dependents], users.equation),
+    describeBrokenTrigger([...targets, ...dependents], consumers.equation),
     'Saved logs keep their values.'
   );
 }
@@ -35,17 +35,20 @@ export function describeDeletion(
 /** Returns an empty text when nothing depends on `targets`. */
 export function describeDisabling(
   targets: readonly Pid[],
-  users: VariableUsers
+  consumers: VariableConsumers
 ): string {
   const enabledTargets = targets.filter(pid => pid.enabled);
-  const dependents = findOtherDependents(enabledTargets, users.pids).filter(
+  const dependents = findOtherDependents(enabledTargets, consumers.pids).filter(
     pid => pid.enabled
   );
 
   return joinSentences(
     dependents.length > 0 &&
       `${describeDependents(dependents, targets)} and will have no value.`,
-    describeBrokenTrigger([...enabledTargets, ...dependents], users.equation)
+    describeBrokenTrigger(
+      [...enabledTargets, ...dependents],
+      consumers.equation
+    )
   );
 }
 
@@ -53,7 +56,7 @@ export function describeDisabling(
 export function describeRenaming(
   { variable }: Pid,
   newVariable: string,
-  { pids, equation }: VariableUsers
+  { pids, equation }: VariableConsumers
 ): string {
   const names = pids
     .filter(pid => getInputVariables(pid).includes(variable))
@@ -94,11 +97,11 @@ function describeDependents(
 }
 
 function describeBrokenTrigger(
-  lostPids: readonly Pid[],
+  unavailablePids: readonly Pid[],
   equation: string
 ): string | false {
   const triggerVariables = getTriggerVariables(equation);
-  const names = lostPids
+  const names = unavailablePids
     .filter(pid => triggerVariables.includes(pid.variable))
     .map(pid => pid.name);
 

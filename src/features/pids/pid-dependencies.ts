@@ -2,7 +2,7 @@ import {
   getExpressionVariables,
   RAW_VALUE_VARIABLE
 } from './expression/expression-variables';
-import type { PidDefinition } from './pid.types';
+import type { Pid, PidDefinition } from './pid.types';
 
 type Dependent = Pick<PidDefinition, 'variable' | 'mode' | 'expression'>;
 
@@ -31,6 +31,17 @@ export function findDependents<T extends Dependent>(
   }
 
   return pids.filter(pid => dependents.has(pid));
+}
+
+/** Returns the enabled PIDs that stay unread because an input is disabled. */
+export function findPidsWithDisabledInput(pids: readonly Pid[]): Set<Pid> {
+  const disabledVariables = pids
+    .filter(pid => !pid.enabled)
+    .map(pid => pid.variable);
+
+  return new Set(
+    findDependents(pids, disabledVariables).filter(pid => pid.enabled)
+  );
 }
 
 /**

@@ -28,30 +28,33 @@ export interface PidFields {
   isPriority: boolean;
 }
 
-export const DEFAULT_PID_FIELDS: PidFields = {
+/** Not a valid PID until it has a name, a variable and an identifier. */
+export const DEFAULT_PID_DEFINITION: PidDefinition = {
   name: '',
   variable: '',
   mode: '22',
   controller: 'engine',
   identifierHex: '',
-  byteLength: '2',
+  byteLength: 2,
   signed: false,
-  byteOrder: 'auto',
-  valueType: 'auto',
-  scale: '1',
-  offset: '0',
-  expression: '',
+  byteOrder: 'big',
+  valueType: 'integer',
+  scale: 1,
+  offset: 0,
+  expression: null,
   unit: '',
   isUnitFixed: false,
-  decimalPlaces: '',
-  rangeMin: '0',
-  rangeMax: '100',
-  warnMin: '',
-  warnMax: '',
+  decimalPlaces: null,
+  rangeMin: 0,
+  rangeMax: 100,
+  warnMin: null,
+  warnMax: null,
   tabField: '',
   enabled: true,
   isPriority: false
 };
+
+export const DEFAULT_PID_FIELDS = convertToFields(DEFAULT_PID_DEFINITION);
 
 /** The order in which each controller sends its values. */
 function getDefaultByteOrder({

@@ -1,4 +1,4 @@
-import type { Controller } from '../../protocol/controller';
+import { MAX_READ_IDENTIFIER_COUNT } from '../../protocol/uds';
 
 export const MAX_PID_COUNT = 500;
 export const MAX_ENABLED_MODE_3E_COUNT = 100;
@@ -10,7 +10,4 @@ export const MAX_BRACKET_DEPTH = 32;
 export const MAX_FILE_MEGABYTES = 1;
 
 /** The priority PIDs of a controller must fit in one request. */
-export const MAX_PRIORITY_COUNT: Record<Controller, number> = {
-  engine: 8,
-  transmission: 6
-};
+export const MAX_PRIORITY_COUNT = MAX_READ_IDENTIFIER_COUNT;

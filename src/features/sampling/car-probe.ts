@@ -24,7 +24,7 @@ import {
 } from './poll-targets';
 
 /** A refusal counts as an answer. */
-async function isControllerAnswering(
+async function isControllerResponding(
   client: AdapterClient,
   controller: Controller,
   attemptCount: number
@@ -55,7 +55,7 @@ async function probeIdentifier(
   if (reply.kind === 'noReply') {
     const attemptCount = MAX_TIMEOUT_COUNT - 1;
 
-    if (!(await isControllerAnswering(client, controller, attemptCount))) {
+    if (!(await isControllerResponding(client, controller, attemptCount))) {
       return null;
     }
 
@@ -151,7 +151,7 @@ export async function probePids(
 }
 
 /** Asks the engine and, if `pids` has any for it, the transmission. */
-export async function isCarAnswering(
+export async function isCarResponding(
   client: AdapterClient,
   pids: readonly Pid[]
 ): Promise<boolean> {
@@ -162,7 +162,7 @@ export async function isCarAnswering(
 
   for (let attempt = 0; attempt < MAX_TIMEOUT_COUNT; attempt += 1) {
     for (const controller of controllers) {
-      if (await isControllerAnswering(client, controller, 1)) {
+      if (await isControllerResponding(client, controller, 1)) {
         return true;
       }
     }

@@ -2,7 +2,7 @@ import { createPidDecoder, type PidDecoder } from '../pids/decode-pid';
 import type { PollGroup, PollPlan } from './poll-plan.types';
 import { OMITTED } from './reply-decoder';
 
-/** The adapter gives up on a request after this and sends the next. */
+/** The adapter times out a request after this and sends the next. */
 export const ADAPTER_REPLY_TIMEOUT_MS = 100;
 /** How far past its worst case a measured period may stretch the hold time. */
 const MAX_PERIOD_FACTOR = 3;

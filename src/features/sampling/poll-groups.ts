@@ -1,7 +1,6 @@
 import type { Controller } from '../../protocol/controller';
-import { getIdentifierKey } from '../../protocol/uds';
 import type { PollField, PollGroup, PollGroupRole } from './poll-plan.types';
-import { isLongIdentifier, type PollTarget } from './poll-targets';
+import { getFieldKey, isLongIdentifier, type PollTarget } from './poll-targets';
 
 /** Beside healthy PIDs, more refused identifiers than this share requests. */
 const MAX_SEPARATE_REFUSED_COUNT = 3;
@@ -50,15 +49,16 @@ function takeRequestFields(
   { maxGroupSize, sharedKeys, marker }: GroupingOptions
 ): PollField[] {
   const isShared = (target: PollTarget): boolean =>
-    sharedKeys.has(getIdentifierKey(target.identifierHex));
+    sharedKeys.has(getFieldKey(target));
   const shared = targets.filter(isShared);
   const unique = targets.filter(target => !isShared(target));
-  const leader = unique.length > 0 ? unique[0] : marker;
+  const firstField = unique.length > 0 ? unique[0] : marker;
 
-  return [...(leader ? [leader] : []), ...shared, ...unique.slice(1)].slice(
-    0,
-    maxGroupSize
-  );
+  return [
+    ...(firstField ? [firstField] : []),
+    ...shared,
+    ...unique.slice(1)
+  ].slice(0, maxGroupSize);
 }
 
 function createVerifiedGroups(

@@ -8,7 +8,7 @@ import {
   isValidRamListEntry,
   MAX_RAM_LIST_ENTRY_COUNT
 } from '../../protocol/outgoing-frames';
-import type { RamListEntry } from '../../protocol/uds';
+import { getIdentifierKey, type RamListEntry } from '../../protocol/uds';
 import type { Pid } from '../pids/pid.types';
 import type { ControllerProbeCache, ProbeResult } from './probe-cache';
 import type { PollField, PollGroupRole } from './poll-plan.types';
@@ -27,6 +27,10 @@ export interface PollTarget extends PollField {
 
 export function getPidIndexes(fields: readonly PollField[]): number[] {
   return fields.flatMap(field => field.pidIndexes);
+}
+
+export function getFieldKey(field: PollField): number {
+  return getIdentifierKey(field.identifierHex);
 }
 
 export function isLongIdentifier(identifierHex: string): boolean {

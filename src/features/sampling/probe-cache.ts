@@ -1,13 +1,7 @@
 import { CONTROLLERS, type Controller } from '../../protocol/controller';
 import type { RamListUploadResult } from '../../protocol/ram-list-upload';
-import type { UdsFailure } from '../../protocol/uds';
+import { MAX_READ_IDENTIFIER_COUNT, type UdsFailure } from '../../protocol/uds';
 import type { StreamHealth } from './stream-health';
-
-/** What public logging clients use. The controllers' limits are unknown. */
-const DEFAULT_GROUP_SIZES: Record<Controller, number> = {
-  engine: 8,
-  transmission: 6
-};
 
 export type ProbeResult = { kind: 'length'; byteLength: number } | UdsFailure;
 
@@ -32,7 +26,7 @@ function createControllerProbeCache(
   return {
     resultsByIdentifier: new Map(),
     isSilent: false,
-    maxGroupSize: DEFAULT_GROUP_SIZES[controller]
+    maxGroupSize: MAX_READ_IDENTIFIER_COUNT[controller]
   };
 }
 

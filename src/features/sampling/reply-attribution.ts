@@ -3,20 +3,16 @@
  * echoes tell them apart. These rules keep every reply attributable.
  */
 import { CONTROLLERS, type Controller } from '../../protocol/controller';
-import { getIdentifierKey } from '../../protocol/uds';
 import type { ProbeCache } from './probe-cache';
 import type { PollField } from './poll-plan.types';
 import {
+  getFieldKey,
   isLongIdentifier,
   MARKER_IDENTIFIERS,
   type PollTarget
 } from './poll-targets';
 
 export type TargetsByController = Record<Controller, PollTarget[]>;
-
-function getTargetKey(target: PollTarget): number {
-  return getIdentifierKey(target.identifierHex);
-}
 
 /** Returns null when the marker is unanswered or is polled for itself. */
 export function findMarker(
@@ -37,10 +33,10 @@ export function findMarker(
 }
 
 export function findSharedKeys(targets: TargetsByController): Set<number> {
-  const engineKeys = new Set(targets.engine.map(getTargetKey));
+  const engineKeys = new Set(targets.engine.map(getFieldKey));
 
   return new Set(
-    targets.transmission.map(getTargetKey).filter(key => engineKeys.has(key))
+    targets.transmission.map(getFieldKey).filter(key => engineKeys.has(key))
   );
 }
 
@@ -52,7 +48,7 @@ export function findConflicts(
   const allTargets = [...targets.engine, ...targets.transmission];
   const sharedKeys = findSharedKeys(targets);
   const isShared = (target: PollTarget): boolean =>
-    sharedKeys.has(getTargetKey(target));
+    sharedKeys.has(getFieldKey(target));
   const isMarkerMissing = CONTROLLERS.some(
     controller =>
       !findMarker(controller, allTargets, probeCache) &&
@@ -65,8 +61,7 @@ export function findConflicts(
     target =>
       isLongIdentifier(target.identifierHex) &&
       allTargets.some(
-        other =>
-          other !== target && getTargetKey(other) === getTargetKey(target)
+        other => other !== target && getFieldKey(other) === getFieldKey(target)
       )
   );
 

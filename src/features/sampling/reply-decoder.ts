@@ -1,6 +1,5 @@
 import type { PolledReply } from '../../protocol/adapter-client';
 import {
-  getIdentifierKey,
   isResponsePending,
   parseNegativeCode,
   RAM_LIST_RESPONSE_ID,
@@ -9,7 +8,8 @@ import {
   READ_SERVICE_ID,
   readIdentifierKey
 } from '../../protocol/uds';
-import type { PollField, PollGroup } from './poll-plan.types';
+import type { PollGroup } from './poll-plan.types';
+import { getFieldKey } from './poll-targets';
 
 /** The offset of a field that a reply leaves out. */
 export const OMITTED = -1;
@@ -28,10 +28,6 @@ type ReplyBytes = Pick<PolledReply, 'payload' | 'isTruncated'>;
 interface Route {
   group: PollGroup;
   fieldKeys: readonly number[];
-}
-
-function getFieldKey(field: PollField): number {
-  return getIdentifierKey(field.identifierHex);
 }
 
 function indexRoutes(groups: readonly PollGroup[]): Map<number, Route[]> {

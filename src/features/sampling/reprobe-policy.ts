@@ -5,7 +5,7 @@ const MIN_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 60_000;
 /** A stream that is healthy for this long resets the backoff. */
 const STABLE_MS = 10_000;
-/** Longer than a pull, so the one during which a fault began stays whole. */
+/** Longer than a pull, so the pull in which a fault began has no gap. */
 const MAX_DEFERRAL_MS = 10_000;
 /** Longer than a gear change, after which the next log may start. */
 const AFTER_RECORDING_MS = 3000;

@@ -10,7 +10,7 @@ import {
   invalidateProbeCache,
   type ProbeCache
 } from './probe-cache';
-import { isCarAnswering, probePids } from './car-probe';
+import { isCarResponding, probePids } from './car-probe';
 import { uploadPollPlan } from './poll-list-upload';
 import { createPollPlan } from './poll-plan';
 import { createPollSettingsSource } from './poll-settings';
@@ -20,17 +20,17 @@ import { createSamplePublisher } from './sample-publisher';
 import type { RecorderStatus, SampleSource } from './sampling.types';
 
 type SamplingEnd = 'carSilent' | 'transmissionMisrouted';
-type CarAnswerListener = (calibration: Calibration | null) => void;
+type CarResponseListener = (calibration: Calibration | null) => void;
 
 export interface Sampler extends SampleSource {
   /**
-   * Polls the enabled PIDs until no controller answers. `onCarAnswer` is called
+   * Polls the enabled PIDs until no controller answers. `onCarResponse` is called
    * before the first sample, and again if the calibration is read later.
    * Rejects with `AbortError` when the client's signal aborts.
    */
   sampleCar(
     client: AdapterClient,
-    onCarAnswer: CarAnswerListener
+    onCarResponse: CarResponseListener
   ): Promise<SamplingEnd>;
   /** A probe leaves a gap in the rows, so `status` can defer it. */
   setRecorderStatus(status: RecorderStatus): void;
@@ -89,7 +89,7 @@ export function createSampler({
 
   async function pollUntilSilent(
     client: AdapterClient,
-    onCarAnswer: CarAnswerListener
+    onCarResponse: CarResponseListener
   ): Promise<SamplingEnd> {
     const probeCache = createProbeCache();
     const shouldReprobe = createReprobePolicy(clock, () => recorderStatus);
@@ -98,7 +98,7 @@ export function createSampler({
     for (;;) {
       if (!calibration) {
         calibration = await readCalibration(client);
-        onCarAnswer(calibration);
+        onCarResponse(calibration);
       }
 
       const end = await probeAndPoll(client, probeCache, shouldReprobe);
@@ -121,10 +121,13 @@ export function createSampler({
     setRecorderStatus(status) {
       recorderStatus = status;
     },
-    async sampleCar(client, onCarAnswer) {
+    async sampleCar(client, onCarResponse) {
       try {
-        return (await isCarAnswering(client, settingsSource.getSettings().pids))
-          ? await pollUntilSilent(client, onCarAnswer)
+        return (await isCarResponding(
+          client,
+          settingsSource.getSettings().pids
+        ))
+          ? await pollUntilSilent(client, onCarResponse)
           : 'carSilent';
       } finally {
         publisher.clearState();

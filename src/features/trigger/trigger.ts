@@ -8,14 +8,14 @@ const AMBIGUOUS_NUMBER_PATTERN = /^[+-]?[1-9]\d{0,2},\d{3}$/;
 /** Absorbs the rounding of `raw * scale`, so that 3 * 0.1 equals 0.3. */
 const RELATIVE_TOLERANCE = 1e-9;
 
-/** For each operator: its wording, and the signs of `value - threshold` that satisfy it. */
+/** For each operator: its label, and the signs of `value - threshold` that satisfy it. */
 const OPERATORS = {
-  '>': { wording: 'above', signs: [1] },
-  '<': { wording: 'below', signs: [-1] },
-  '>=': { wording: 'at least', signs: [0, 1] },
-  '<=': { wording: 'at most', signs: [-1, 0] },
-  '=': { wording: 'exactly', signs: [0] },
-  '!=': { wording: 'not', signs: [-1, 1] }
+  '>': { label: 'above', signs: [1] },
+  '<': { label: 'below', signs: [-1] },
+  '>=': { label: 'at least', signs: [0, 1] },
+  '<=': { label: 'at most', signs: [-1, 0] },
+  '=': { label: 'exactly', signs: [0] },
+  '!=': { label: 'not', signs: [-1, 1] }
 };
 
 /** What a trigger needs to know of a PID. */
@@ -122,7 +122,7 @@ export function describeTrigger(terms: readonly TriggerTerm[]): string {
 
   const conditions = terms.map(
     ({ pid, operator, threshold }) =>
-      `${pid.name} is ${OPERATORS[operator].wording} ${appendUnit(String(threshold), pid.unit)}`
+      `${pid.name} is ${OPERATORS[operator].label} ${appendUnit(String(threshold), pid.unit)}`
   );
 
   return `Starts when ${conditions.join(' and ')}`;

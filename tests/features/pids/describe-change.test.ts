@@ -25,12 +25,12 @@ it('does not warn of a dependent that is disabled along with its input', () => {
 });
 
 it('does not warn of a dependent that is disabled already', () => {
-  const users = {
+  const consumers = {
     pids: [MANIFOLD, { ...BOOST, enabled: false }],
     equation: ''
   };
 
-  expect(describeDisabling([MANIFOLD], users)).toBe('');
+  expect(describeDisabling([MANIFOLD], consumers)).toBe('');
 });
 
 it('counts the dependents that it does not name', () => {

@@ -47,7 +47,10 @@ function formatKpa(kpa: number, channel: Channel, units: UnitSystem): string {
 }
 
 /** Returns the row closest to target if no steady row is on it, else -1. */
-function findClosestMiss(rows: PullRows, excessKpa: Float64Array): number {
+function findSmallestShortfallIndex(
+  rows: PullRows,
+  excessKpa: Float64Array
+): number {
   const index = findMaxIndexInRanges(excessKpa, rows.steadyRanges);
 
   return excessKpa[index] < -BOOST_TOLERANCE_KPA && isFullyRead(rows, excessKpa)
@@ -77,16 +80,16 @@ function checkExcess(
   const describeError = (index: number): string =>
     `${channel.name} ${formatKpa(Math.abs(excessKpa[index]), channel, units)} ${excessKpa[index] < 0 ? 'low' : 'high'}`;
   const rule = { tolerance: BOOST_TOLERANCE_KPA, describeError };
-  const missIndex = findClosestMiss(rows, excessKpa);
+  const shortfallIndex = findSmallestShortfallIndex(rows, excessKpa);
 
-  if (missIndex !== -1) {
+  if (shortfallIndex !== -1) {
     return [
       {
         check: 'boost',
         severity: 'warning',
         title: 'Boost never reached target',
-        detail: `${describeError(missIndex)} at best, at ${formatRowRpm(rows, missIndex)}`,
-        timeMs: rows.timesMs[missIndex],
+        detail: `${describeError(shortfallIndex)} at best, at ${formatRowRpm(rows, shortfallIndex)}`,
+        timeMs: rows.timesMs[shortfallIndex],
         channelIndexes: [actual.channelIndex, target.channelIndex]
       }
     ];

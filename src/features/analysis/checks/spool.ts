@@ -21,35 +21,35 @@ function findSpooledIndex(
 ): number {
   const rangeKpa = sliceRows(actualKpa, range);
   // Pressure is flat at first too, until the turbo starts to spool.
-  const halfwayKpa = (getMin(rangeKpa) + getMax(rangeKpa)) / 2;
-  let aheadIndex = range.startRowIndex;
+  const midpointKpa = (getMin(rangeKpa) + getMax(rangeKpa)) / 2;
+  let lookaheadIndex = range.startRowIndex;
 
   for (let index = range.startRowIndex; index <= range.endRowIndex; index++) {
-    aheadIndex = findTimeIndex(
+    lookaheadIndex = findTimeIndex(
       timesMs,
-      aheadIndex,
+      lookaheadIndex,
       timesMs[index] + LOOKAHEAD_MS
     );
 
     // A target that is still being raised has not been reached.
     const risingTargetKpa = Math.max(
       targetKpa[index],
-      targetKpa[Math.min(aheadIndex, range.endRowIndex)]
+      targetKpa[Math.min(lookaheadIndex, range.endRowIndex)]
     );
 
     if (actualKpa[index] >= risingTargetKpa - BOOST_TOLERANCE_KPA) {
       return index;
     }
 
-    const topIndex =
-      index + findMaxIndex(actualKpa.subarray(index, aheadIndex + 1));
+    const peakIndex =
+      index + findMaxIndex(actualKpa.subarray(index, lookaheadIndex + 1));
 
     if (
-      aheadIndex <= range.endRowIndex &&
-      actualKpa[index] >= halfwayKpa &&
-      actualKpa[topIndex] - actualKpa[index] < STALL_RISE_KPA
+      lookaheadIndex <= range.endRowIndex &&
+      actualKpa[index] >= midpointKpa &&
+      actualKpa[peakIndex] - actualKpa[index] < STALL_RISE_KPA
     ) {
-      return topIndex;
+      return peakIndex;
     }
   }
 

@@ -41,7 +41,7 @@ function NothingFoundAdvice(): ReactElement {
   );
 }
 
-/** Stands in for the scan list while it is empty. */
+/** Replaces the scan list while it is empty. */
 export function ScanPlaceholder({
   scanError
 }: {

@@ -3,13 +3,14 @@ import { throwIfAborted } from '../../../lib/cancellation';
 import {
   countLineBreaks,
   createCsvDecoder,
+  normalizeLineBreaks,
   type CsvRow
 } from '../../../lib/csv';
 import { UserError } from '../../../lib/errors';
 import type { InputFile } from '../../../platform/services';
 import type { TransferControl } from '../log.types';
 
-const PIECE_BYTE_COUNT = 256 * 1024;
+const CHUNK_BYTE_COUNT = 256 * 1024;
 /** Holds any title rows and a header of the maximum width. */
 const HEAD_CHARACTER_COUNT = 128 * 1024;
 const MAX_ROW_CHARACTER_COUNT = 1024 * 1024;
@@ -20,7 +21,7 @@ interface CsvRows {
   isUnterminated: boolean;
 }
 
-/** Reads a file of any size in pieces. Line breaks are given as "\n". */
+/** Reads a file of any size in chunks. Line breaks are given as "\n". */
 export interface CsvStream {
   /** Resolves to the start of the text. Call it once, first. */
   readHead(): Promise<string>;
@@ -36,30 +37,29 @@ export function openCsvStream(
   file: InputFile,
   { signal, onProgress }: TransferControl
 ): CsvStream {
-  const decode = createCsvDecoder(file.name);
+  const decodeBytes = createCsvDecoder(file.name);
   let text = '';
   let pendingSuffix = '';
   let readByteCount = 0;
   let isAtEnd = false;
 
-  async function readPiece(): Promise<void> {
+  async function readChunk(): Promise<void> {
     throwIfAborted(signal);
-    const bytes = await file.readBytes(PIECE_BYTE_COUNT);
+    const bytes = await file.readBytes(CHUNK_BYTE_COUNT);
     readByteCount += bytes.length;
     isAtEnd = bytes.length === 0;
-    const piece = pendingSuffix + decode(bytes, isAtEnd);
-    // A final "\r" is deferred, because the next piece may start with "\n".
-    pendingSuffix = !isAtEnd && piece.endsWith('\r') ? '\r' : '';
-    text += piece
-      .slice(0, piece.length - pendingSuffix.length)
-      .replaceAll('\r\n', '\n')
-      .replaceAll('\r', '\n');
+    const chunk = pendingSuffix + decodeBytes(bytes, isAtEnd);
+    // A final "\r" is deferred, because the next chunk may start with "\n".
+    pendingSuffix = !isAtEnd && chunk.endsWith('\r') ? '\r' : '';
+    text += normalizeLineBreaks(
+      chunk.slice(0, chunk.length - pendingSuffix.length)
+    );
   }
 
   return {
     async readHead() {
       while (!isAtEnd && text.length < HEAD_CHARACTER_COUNT) {
-        await readPiece();
+        await readChunk();
       }
 
       return text;
@@ -101,7 +101,7 @@ export function openCsvStream(
 
       while (!isAtEnd) {
         onProgress(Math.min(readByteCount / file.sizeBytes, 1));
-        await readPiece();
+        await readChunk();
         await parseRows(false);
       }
 

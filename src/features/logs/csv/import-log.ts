@@ -29,7 +29,7 @@ function listNotices(body: LogBody, isTimeRebuilt: boolean): string[] {
   return [
     isTimeRebuilt &&
       'The file’s time column repeats, so time was rebuilt: the rows are spaced evenly over the same duration.',
-    body.isLastRowCut && 'The last row was cut off, so it was left out.',
+    body.isLastRowTruncated && 'The last row was cut off, so it was left out.',
     body.textChannelNames.length > 0 &&
       `Text cannot be graphed, so these columns are empty: ${body.textChannelNames.join(', ')}.`
   ].filter(notice => notice !== false);

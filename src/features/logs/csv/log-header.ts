@@ -3,6 +3,7 @@ import type { Channel } from '../../../lib/channel';
 import {
   escapeCsvText,
   findCsvHeader,
+  isBlankCsv,
   unescapeCsvText,
   type CsvHeader
 } from '../../../lib/csv';
@@ -77,7 +78,7 @@ function isPidListHeader(cells: string[]): boolean {
 }
 
 function explainMissingHeader(head: string): string {
-  if (/^[\s,;]*$/.test(head)) {
+  if (isBlankCsv(head)) {
     return 'This file is empty.';
   }
 

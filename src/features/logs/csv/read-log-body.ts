@@ -14,7 +14,7 @@ import {
 } from './value-ranges';
 
 /** Such as "45 %" or "1,234.5", but not a date or a time of day. */
-const DECORATED_NUMBER_PATTERN = /^\W*\d(?!\d*[-/.:]\d+[-/.:]\d)/;
+const FORMATTED_NUMBER_PATTERN = /^\W*\d(?!\d*[-/.:]\d+[-/.:]\d)/;
 
 export interface LogBody {
   loggedTimesMs: number[];
@@ -23,7 +23,7 @@ export interface LogBody {
   /** The channels that hold only text, and so are unread throughout. */
   textChannelNames: string[];
   /** True when the file ends in the middle of a row, which is left out. */
-  isLastRowCut: boolean;
+  isLastRowTruncated: boolean;
 }
 
 /** Parses the rows under the header and passes them to `append` by the chunk. */
@@ -44,14 +44,14 @@ export async function readLogBody(
   let ranges = channels.map(() => EMPTY_RANGE);
   let columns = createColumns();
   let bufferedRowCount = 0;
-  let isLastRowCut = false;
+  let isLastRowTruncated = false;
 
   async function flushColumns(): Promise<void> {
     const chunk = columns.map(column => column.subarray(0, bufferedRowCount));
     ranges = ranges.map((range, index) => extendRange(range, chunk[index]));
 
     textCells.forEach(({ cell, lineNumber }, index) => {
-      if (hasValues(ranges[index]) || DECORATED_NUMBER_PATTERN.test(cell)) {
+      if (hasValues(ranges[index]) || FORMATTED_NUMBER_PATTERN.test(cell)) {
         throw new UserError(
           `Line ${lineNumber}: “${cell}” under ${channels[index].name} is not a plain number.`
         );
@@ -74,7 +74,7 @@ export async function readLogBody(
 
         // A logger that was killed can stop in the middle of a number.
         if (isUnterminated && cells.length < header.namedCellCount) {
-          isLastRowCut = true;
+          isLastRowTruncated = true;
           continue;
         }
 
@@ -105,6 +105,6 @@ export async function readLogBody(
     loggedTimesMs,
     ranges,
     textChannelNames: [...textCells.keys()].map(index => channels[index].name),
-    isLastRowCut
+    isLastRowTruncated
   };
 }

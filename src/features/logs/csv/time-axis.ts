@@ -64,12 +64,12 @@ function spreadEvenly(timesMs: Float64Array, maxShiftMs: number): void {
   const evenTimesMs = timesMs.map((_, index) =>
     roundToMicroseconds(firstMs + index * stepMs)
   );
-  const isTooFar = timesMs.some(
+  const exceedsMaxShift = timesMs.some(
     (timeMs, index) => Math.abs(timeMs - evenTimesMs[index]) > maxShiftMs
   );
   const splitIndex = findSplitIndex(timesMs);
 
-  if (!isTooFar) {
+  if (!exceedsMaxShift) {
     timesMs.set(evenTimesMs);
   } else if (splitIndex === -1) {
     spreadAroundPause(timesMs, maxShiftMs / MAX_SHIFT_STEP_COUNT);

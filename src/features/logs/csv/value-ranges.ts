@@ -37,7 +37,7 @@ export function extendRange(
   };
 }
 
-function getDecimalPlaces({ min, max, hasFraction }: ValueRange): number {
+function inferDecimalPlaces({ min, max, hasFraction }: ValueRange): number {
   const magnitude = Math.max(Math.abs(min), Math.abs(max), 1);
   const integerDigitCount = Math.floor(Math.log10(magnitude)) + 1;
 
@@ -55,7 +55,7 @@ export function createImportedChannel(
     ...label,
     pidId: null,
     isUnitFixed: false,
-    decimalPlaces: getDecimalPlaces(range),
+    decimalPlaces: inferDecimalPlaces(range),
     rangeMin: hasValues(range) ? range.min : 0,
     rangeMax: hasValues(range) ? range.max : 0,
     warnMin: null,

@@ -7,7 +7,7 @@ export interface ConvertedRow {
   adjustments: string[];
 }
 
-/** A row on its way through the import. */
+/** The state of one row, which each step of the import updates. */
 export interface ImportRow {
   lineNumber: number;
   name: string;

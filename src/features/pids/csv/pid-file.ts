@@ -3,6 +3,8 @@ import {
   countLineBreaks,
   createCsvDecoder,
   findCsvHeader,
+  isBlankCsv,
+  normalizeLineBreaks,
   type CsvRow
 } from '../../../lib/csv';
 import { UserError } from '../../../lib/errors';
@@ -44,20 +46,20 @@ export async function readPidFile(file: InputFile): Promise<PidFile> {
 }
 
 async function readText(file: InputFile): Promise<string> {
-  const decodePiece = createCsvDecoder(file.name);
+  const decodeBytes = createCsvDecoder(file.name);
   let text = '';
   let bytes: Uint8Array;
 
   do {
     bytes = await file.readBytes(MAX_FILE_BYTE_COUNT);
-    text += decodePiece(bytes, bytes.length === 0);
+    text += decodeBytes(bytes, bytes.length === 0);
   } while (bytes.length > 0);
 
   return text;
 }
 
 export function parsePidFile(fileText: string): PidFile {
-  const text = fileText.replace(/\r\n?/g, '\n');
+  const text = normalizeLineBreaks(fileText);
   const header = findCsvHeader(text, cells => detectFormat(cells) !== null);
   const format = header && detectFormat(header.cells);
 
@@ -98,7 +100,7 @@ function detectFormat(cells: string[]): PidFileFormat | null {
 }
 
 function describeUnknownFile(text: string): string {
-  if (/^[\s,;]*$/.test(text)) {
+  if (isBlankCsv(text)) {
     return 'This file is empty.';
   }
 
@@ -147,7 +149,7 @@ function splitRows(
     delimiter,
     newline: '\n',
     step({ data, errors, meta }) {
-      // A stray quote swallows the rows after it, so none of them can be trusted.
+      // An unclosed quote makes the following rows part of its cell.
       if (errors.length > 0) {
         throw new UserError(
           `Line ${lineNumber} has a quotation mark that is not closed.`

@@ -60,7 +60,7 @@ export function planImport(
   }
 
   assignVariables(rows, listedPids);
-  // A community list was written for another app, so its names are not ours.
+  // A community list's aliases never refer to the variables of `listedPids`.
   linkExpressions(
     rows,
     listedPids,

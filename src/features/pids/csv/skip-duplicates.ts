@@ -24,7 +24,7 @@ export function skipListedPids(
     const listedPid = pidsByKey.get(getDuplicateKey(row.definition));
 
     if (listedPid) {
-      // Only an equal PID may stand in for this row in the file's expressions.
+      // Only an equal PID may replace this row in the file's expressions.
       const isEqual = hasSameDecoding(listedPid, row.definition);
 
       row.variable = isEqual ? listedPid.variable : null;

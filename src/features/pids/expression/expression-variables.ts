@@ -2,7 +2,7 @@
 export const RAW_VALUE_VARIABLE = 'x';
 
 // Numbers and function names are matched too, so that the "e" of "1e3" and the
-// "abs" of "abs(a)" are passed over. Only a variable is captured.
+// "abs" of "abs(a)" are skipped. Only a variable is captured.
 const TOKEN_PATTERN =
   /(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?|[a-z_]\w*\s*\(|([a-z_$\u0080-\uffff][\w$\u0080-\uffff]*)/gi;
 

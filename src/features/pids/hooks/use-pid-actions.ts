@@ -8,7 +8,7 @@ import {
   describeDisabling,
   describeTargets,
   joinSentences,
-  type VariableUsers
+  type VariableConsumers
 } from '../describe-change';
 import { supportsPriority } from '../pid-list-rules';
 import { usePidList } from '../pid-list.context';
@@ -35,7 +35,7 @@ export function usePidActions(): PidActions {
   const reportError = useErrorReporter();
 
   return useMemo(() => {
-    function getVariableUsers(): VariableUsers {
+    function getVariableConsumers(): VariableConsumers {
       return {
         pids: pidList.store.getState().pids,
         equation: preferences.store.getState().equation
@@ -59,7 +59,7 @@ export function usePidActions(): PidActions {
         const isDeleted =
           (await requestConfirmation({
             title: `Delete ${describeTargets(targets)}?`,
-            message: describeDeletion(targets, getVariableUsers()),
+            message: describeDeletion(targets, getVariableConsumers()),
             confirmLabel: 'Delete',
             isDestructive: true
           })) && (await awaitChange(pidList.deletePids(getIds(targets))));
@@ -73,7 +73,7 @@ export function usePidActions(): PidActions {
       async setEnabled(targets, enabled) {
         const message = enabled
           ? ''
-          : describeDisabling(targets, getVariableUsers());
+          : describeDisabling(targets, getVariableConsumers());
         const isConfirmed =
           message === '' ||
           (await requestConfirmation({

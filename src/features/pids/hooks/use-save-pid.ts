@@ -31,10 +31,10 @@ export function useSavePid(
     definition: PidDefinition
   ): Promise<boolean> {
     const { equation } = preferences.store.getState();
-    const users = { pids: pidList.store.getState().pids, equation };
+    const consumers = { pids: pidList.store.getState().pids, equation };
     const message = joinSentences(
-      describeRenaming(pid, definition.variable, users),
-      !definition.enabled && describeDisabling([pid], users)
+      describeRenaming(pid, definition.variable, consumers),
+      !definition.enabled && describeDisabling([pid], consumers)
     );
     const isConfirmed =
       message === '' ||

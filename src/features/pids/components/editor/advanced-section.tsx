@@ -56,7 +56,7 @@ export function AdvancedSection(props: SectionProps): ReactElement {
     (fields.mode !== 'calculated' && errors.expression)
   );
 
-  // An error is never folded away, and mending it leaves the section open.
+  // An error expands the section, which stays open once the error is fixed.
   if (hasError && !isOpen) {
     setIsOpen(true);
   }

@@ -51,13 +51,15 @@ function createPreview(
 
 function DefaultsPicker({ onAdded }: { onAdded: () => void }): ReactElement {
   const pids = usePids();
-  const [chosenLists, setChosenLists] = useState([TRANSMISSION_DEFAULTS[0]]);
-  const { definitions, note } = createPreview(chosenLists, pids);
+  const [selectedLists, setSelectedLists] = useState([
+    TRANSMISSION_DEFAULTS[0]
+  ]);
+  const { definitions, note } = createPreview(selectedLists, pids);
 
-  function setIsChosen(list: BundledPidList, isChosen: boolean): void {
-    setChosenLists(
+  function setIsSelected(list: BundledPidList, isSelected: boolean): void {
+    setSelectedLists(
       TRANSMISSION_DEFAULTS.filter(other =>
-        other === list ? isChosen : chosenLists.includes(other)
+        other === list ? isSelected : selectedLists.includes(other)
       )
     );
   }
@@ -73,8 +75,8 @@ function DefaultsPicker({ onAdded }: { onAdded: () => void }): ReactElement {
             trailing={
               <Switch
                 label={list.title}
-                isOn={chosenLists.includes(list)}
-                onChange={isChosen => setIsChosen(list, isChosen)}
+                isOn={selectedLists.includes(list)}
+                onChange={isSelected => setIsSelected(list, isSelected)}
               />
             }
           />

@@ -1,9 +1,9 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import ReorderableList from 'react-native-reorderable-list';
 import { useErrorReporter } from '../../../../components/ui/use-error-reporter';
-import { findPidsWithDisabledInput } from '../../describe-pid';
 import { usePidActions } from '../../hooks/use-pid-actions';
 import type { PidSelection } from '../../hooks/use-pid-selection';
+import { findPidsWithDisabledInput } from '../../pid-dependencies';
 import { moveToIndex } from '../../pid-list-edits';
 import { usePidList, usePids } from '../../pid-list.context';
 import type { Pid } from '../../pid.types';
