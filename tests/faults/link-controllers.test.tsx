@@ -1,32 +1,25 @@
 import { screen } from '@testing-library/react-native';
+import { getDifferences } from '../support/differences';
 import { getGaugeLabel } from '../support/gauge-queries';
 import {
   createEnginePids,
   createTransmissionPids,
   getCarValue,
-  getSteps,
   scriptPid
 } from '../support/link-scenario';
-import { getDistinctValues, renderLinkScenario } from './render-link-scenario';
+import {
+  expectGaugeValue,
+  expectOnlyCarValues,
+  getDistinctValues,
+  renderLinkScenario
+} from './render-link-scenario';
 
 const ENGINE_PIDS = createEnginePids(8);
 const TRANSMISSION_PIDS = createTransmissionPids(2);
 const BOTH_PIDS = [...ENGINE_PIDS, ...TRANSMISSION_PIDS];
 
-function expectAlwaysRead(log, pids) {
-  for (const pid of pids) {
-    expect(getDistinctValues(log, pid)).toEqual([getCarValue(pid)]);
-  }
-}
-
-function expectGaugeValue(pid) {
-  expect(getGaugeLabel(pid.name)).toContain(
-    `${pid.name}, ${getCarValue(pid)} rpm`
-  );
-}
-
 function expectNoRowGap(log) {
-  expect(Math.max(...getSteps(log.timesMs))).toBeLessThan(50);
+  expect(Math.max(...getDifferences(log.timesMs))).toBeLessThan(50);
 }
 
 test('an identifier that a reply omits is unread, and the other seven are right', async () => {
@@ -44,7 +37,7 @@ test('an identifier that a reply omits is unread, and the other seven are right'
     getCarValue(omittedPid),
     NaN
   ]);
-  expectAlwaysRead(
+  expectOnlyCarValues(
     log,
     ENGINE_PIDS.filter(pid => pid !== omittedPid)
   );
@@ -63,7 +56,7 @@ test('a transmission that is silent from the start does not disturb the engine',
   );
   const [log] = await app.finishLogs();
   expect(getDistinctValues(log, TRANSMISSION_PIDS[0])).toEqual([NaN]);
-  expectAlwaysRead(log, ENGINE_PIDS);
+  expectOnlyCarValues(log, ENGINE_PIDS);
   expectNoRowGap(log);
 });
 
@@ -84,7 +77,7 @@ test('a transmission that falls silent is unread, then returns without a gap', a
   expect(
     log.valuesByName[pid.name].filter(Number.isNaN).length
   ).toBeGreaterThanOrEqual(370);
-  expectAlwaysRead(log, ENGINE_PIDS);
+  expectOnlyCarValues(log, ENGINE_PIDS);
   expectNoRowGap(log);
 });
 
@@ -104,7 +97,7 @@ test.each([
     await app.startLog();
 
     pids.forEach(expectGaugeValue);
-    expectAlwaysRead((await app.finishLogs())[0], pids);
+    expectOnlyCarValues((await app.finishLogs())[0], pids);
   }
 );
 
@@ -126,7 +119,7 @@ test('a refusal while both stream shows on its own gauge and no other', async ()
     getCarValue(refusedPid),
     NaN
   ]);
-  expectAlwaysRead(log, ENGINE_PIDS);
+  expectOnlyCarValues(log, ENGINE_PIDS);
 });
 
 test('a controller that refuses everything is no link loss, and recovers', async () => {

@@ -1,14 +1,18 @@
 import { act } from '@testing-library/react-native';
 import * as fc from 'fast-check';
-import { getGaugeLabel, LABEL_DELAY_MS } from '../support/gauge-queries';
+import { getDifferences } from '../support/differences';
+import { LABEL_DELAY_MS } from '../support/gauge-queries';
+import { toHex } from '../support/hex';
 import {
   createEnginePids,
   createRamPids,
-  getCarValue,
-  getSteps,
   scriptCounter
 } from '../support/link-scenario';
-import { getDistinctValues, renderLinkScenario } from './render-link-scenario';
+import {
+  expectGaugeValue,
+  expectOnlyCarValues,
+  renderLinkScenario
+} from './render-link-scenario';
 
 const SMALLEST_MTU = { simulatorOptions: { link: { mtu: 23 } } };
 const CONTINUATION_MARKER = 0xf2;
@@ -24,16 +28,14 @@ test('an MTU of 23 logs every value', async () => {
 
   await app.startLog();
 
-  expect(getGaugeLabel(pids[1].name)).toContain(`${getCarValue(pids[1])} rpm`);
+  expectGaugeValue(pids[1]);
   const [log] = await app.finishLogs();
-  expect(pids.map(pid => getDistinctValues(log, pid))).toEqual(
-    pids.map(pid => [getCarValue(pid)])
-  );
+  expectOnlyCarValues(log, pids);
 });
 
 test.each([
-  ['a middle piece', 4],
-  ['its last piece', 9]
+  ['a middle packet', 4],
+  ['its last packet', 9]
 ])(
   'a split reply that loses %s is one unread row',
   async (_, sequenceNumber) => {
@@ -48,9 +50,7 @@ test.each([
     );
     await app.advance(LABEL_DELAY_MS);
 
-    expect(getGaugeLabel(constantPid.name)).toContain(
-      `${getCarValue(constantPid)} rpm`
-    );
+    expectGaugeValue(constantPid);
     const [log] = await app.finishLogs();
     const counts = log.valuesByName[counterPid.name];
     const unreadIndex = counts.findIndex(Number.isNaN);
@@ -60,7 +60,7 @@ test.each([
       RAM_PIDS.map(pid => log.valuesByName[pid.name][unreadIndex])
     ).toEqual(RAM_PIDS.map(() => NaN));
     expect(
-      getSteps(log.timesMs.slice(unreadIndex - 1, unreadIndex + 2))
+      getDifferences(log.timesMs.slice(unreadIndex - 1, unreadIndex + 2))
     ).toEqual([40, 40]);
   }
 );
@@ -85,9 +85,7 @@ test('garbage between replies changes no row', async () => {
       ),
       { seed: 7, numRuns: 100 }
     )
-    .map(
-      ([headerHex, bytes]) => headerHex + Buffer.from(bytes).toString('hex')
-    );
+    .map(([headerHex, bytes]) => headerHex + toHex(bytes));
   await app.startLog();
 
   await act(async () => {
@@ -97,10 +95,8 @@ test('garbage between replies changes no row', async () => {
     }
   });
 
-  expect(getGaugeLabel(pids[1].name)).toContain(`${getCarValue(pids[1])} rpm`);
+  expectGaugeValue(pids[1]);
   const [log] = await app.finishLogs();
-  expect(pids.map(pid => getDistinctValues(log, pid))).toEqual(
-    pids.map(pid => [getCarValue(pid)])
-  );
-  expect(new Set(getSteps(log.timesMs).slice(3))).toEqual(new Set([40]));
+  expectOnlyCarValues(log, pids);
+  expect(new Set(getDifferences(log.timesMs).slice(3))).toEqual(new Set([40]));
 });

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
+import { getRowGapsMs } from '../support/differences';
 import {
   createEnginePids,
   createRamPids,
   createTransmissionPids,
   getCarValue,
-  getSteps,
   scriptPid,
   startScenario
 } from '../support/link-scenario';
@@ -121,11 +121,7 @@ test('no sequence of faults gives a wrong value, and every PID recovers', async 
           )
         )
       ).toEqual([]);
-      expect(
-        getSteps(samples.map(sample => sample.timestampMs)).filter(
-          step => step <= 0
-        )
-      ).toEqual([]);
+      expect(getRowGapsMs(samples).filter(step => step <= 0)).toEqual([]);
     }),
     { seed: 11, numRuns: 80 }
   );

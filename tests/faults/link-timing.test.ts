@@ -1,12 +1,12 @@
 import { createRandom } from '../../dev/simulator/car/random';
 import { waitForDelay } from '../../src/lib/cancellation';
 import { createTaskQueue } from '../../src/lib/task-queue';
+import { getDifferences, getRowGapsMs } from '../support/differences';
 import {
   createEnginePids,
   createRamPids,
   createTransmissionPids,
   getCarValue,
-  getSteps,
   scriptCounter,
   startScenario
 } from '../support/link-scenario';
@@ -47,9 +47,9 @@ describe('controller latency with jitter', () => {
 
       const samples = await scenario.collectSamples(20_000);
 
-      expect(new Set(getSteps(samples.map(({ values }) => values[0])))).toEqual(
-        new Set([1])
-      );
+      expect(
+        new Set(getDifferences(samples.map(({ values }) => values[0])))
+      ).toEqual(new Set([1]));
     }
   );
 
@@ -70,7 +70,7 @@ describe('controller latency with jitter', () => {
     const samples = await scenario.collectSamples(30_000);
 
     const steps = pids.flatMap((_pid, index) =>
-      getSteps(
+      getDifferences(
         samples.map(({ values }) => values[index]).filter(Number.isFinite)
       )
     );
@@ -94,7 +94,7 @@ test('a row never joins values from both sides of ten lost cycles', async () => 
 
   await scenario.collectSamples(1000);
 
-  const gapsMs = getSteps(scenario.samples.map(sample => sample.timestampMs));
+  const gapsMs = getRowGapsMs(scenario.samples);
   const { values } = scenario.samples[gapsMs.findIndex(gap => gap > 400) + 1];
   expect([values[0], values[8]]).toEqual([NaN, getCarValue(pids[8])]);
 });

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { toHex } from '../support/hex';
 import { createPid, createVariable } from '../support/pid-factory';
 import { SIMULATED_ADAPTER, startRuntime } from '../support/start-runtime';
 
@@ -6,9 +7,7 @@ const LIST_ADDRESS = 0xb001e700;
 const MAX_LIST_BYTE_COUNT = 501;
 
 const hexArbitrary = byteCount =>
-  fc
-    .uint8Array({ minLength: byteCount, maxLength: byteCount })
-    .map(bytes => Buffer.from(bytes).toString('hex').toUpperCase());
+  fc.uint8Array({ minLength: byteCount, maxLength: byteCount }).map(toHex);
 
 // This includes PIDs that the editor and the importer would refuse.
 const pidArbitrary = fc.record({

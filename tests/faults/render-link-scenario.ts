@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
-import { extendHarness } from '../support/link-scenario';
+import { getGaugeLabel } from '../support/gauge-queries';
+import { extendHarness, getCarValue } from '../support/link-scenario';
 import { renderApp } from '../support/render-app';
 
 /** Renders the app on a car that answers each of `pids` with a constant. */
@@ -31,4 +32,16 @@ export async function renderLinkScenario(pids, options = {}) {
 /** Returns the distinct stored values of `pid`, in order of first appearance. */
 export function getDistinctValues(log, pid) {
   return [...new Set(log.valuesByName[pid.name])];
+}
+
+export function expectOnlyCarValues(log, pids) {
+  for (const pid of pids) {
+    expect(getDistinctValues(log, pid)).toEqual([getCarValue(pid)]);
+  }
+}
+
+export function expectGaugeValue(pid) {
+  expect(getGaugeLabel(pid.name)).toContain(
+    `${pid.name}, ${getCarValue(pid)} rpm`
+  );
 }

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import BetterSqlite3 from 'better-sqlite3';
 import { createNodePhone } from '../../dev/node/create-node-services';
+import { getDifferences } from '../support/differences';
 import { openTab, pressButton, renderApp } from '../support/render-app';
 import {
   countEngineReads,
-  getDifferences,
   SCRIPTED_PIDS,
   setPidValues
 } from '../support/scripted-pids';

@@ -4,7 +4,7 @@ import { createEmitter } from '../../src/lib/subscription';
 import { createAdapterClient } from '../../src/protocol/adapter-client';
 import { probeFirmware } from '../../src/protocol/firmware-probe';
 import { readCalibration } from '../../src/protocol/identifier-reads';
-import { toBytes, toHex } from './hex';
+import { toBytes, toHex } from '../support/hex';
 
 const READ_RPM = { kind: 'read', controller: 'engine', identifiers: ['F40C'] };
 const GET_DELAY = 'F1C3000000000000';
@@ -82,7 +82,7 @@ describe('a request', () => {
     });
   });
 
-  test('gives up on a controller that stays pending', async () => {
+  test('times out on a controller that stays pending', async () => {
     const { client, clock, emitNotification } = createClient();
     const reply = client.sendRequest(READ_RPM);
 

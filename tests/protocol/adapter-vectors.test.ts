@@ -5,7 +5,7 @@ import {
   encodeUdsRequest
 } from '../../src/protocol/outgoing-frames';
 import vectors from '../fixtures/adapter-vectors.json';
-import { toBytes, toHex } from './hex';
+import { toBytes, toHex } from '../support/hex';
 
 const RAM_LIST = [
   { addressHex: 'D0012400', byteLength: 2 },

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { createFrameReassembler } from '../../src/protocol/frame-reassembler';
-import { toBytes, toHex } from './hex';
+import { toBytes, toHex } from '../support/hex';
 
-const OPTIONS = { seed: 20, numRuns: 300 };
+const PROPERTY_OPTIONS = { seed: 20, numRuns: 300 };
 const payloadsArbitrary = fc.array(
   fc.uint8Array({ minLength: 1, maxLength: 420, size: 'max' }),
   { minLength: 1, maxLength: 6 }
@@ -54,11 +54,11 @@ test('returns every payload at any MTU', () => {
         reassemblePackets(packets).map(({ payload }) => toHex(payload))
       ).toEqual(payloads.map(toHex));
     }),
-    OPTIONS
+    PROPERTY_OPTIONS
   );
 });
 
-test('a lost packet costs its own frame and no other', () => {
+test('a lost packet invalidates its own frame and no other', () => {
   fc.assert(
     fc.property(
       payloadsArbitrary,
@@ -81,7 +81,7 @@ test('a lost packet costs its own frame and no other', () => {
         );
       }
     ),
-    OPTIONS
+    PROPERTY_OPTIONS
   );
 });
 
@@ -106,11 +106,11 @@ test('a frame after any garbage is intact', () => {
         expect(frames.at(-1)).toMatchObject({ payload, isTruncated: false });
       }
     ),
-    { ...OPTIONS, numRuns: 1000 }
+    { ...PROPERTY_OPTIONS, numRuns: 1000 }
   );
 });
 
-test('a frame that loses a piece is reported with its header and prefix', () => {
+test('a frame that loses a packet is reported with its header and prefix', () => {
   const packets = createPackets(new Uint8Array(40).fill(7), 9, 23);
 
   const frames = reassemblePackets([packets[0], packets[2]]);

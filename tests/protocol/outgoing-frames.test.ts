@@ -3,7 +3,7 @@ import {
   encodeUdsRequest,
   getRamListChunkCount
 } from '../../src/protocol/outgoing-frames';
-import { toHex } from './hex';
+import { toHex } from '../support/hex';
 
 function createEntries(count) {
   return Array(count).fill({ addressHex: 'D0012400', byteLength: 2 });

@@ -1,15 +1,9 @@
+import { formatHexNumber } from './hex';
 import { createPidDefinition, createVariable } from './pid-factory';
 import { startRuntime } from './start-runtime';
 
 const FIRST_IDENTIFIERS = { engine: 0x5000, transmission: 0x6000 };
 const FIRST_ADDRESS = 0xd0020000;
-
-function formatHexNumber(value, byteCount) {
-  return value
-    .toString(16)
-    .toUpperCase()
-    .padStart(byteCount * 2, '0');
-}
 
 function createPids(count, firstIndex, getOverrides) {
   return Array.from({ length: count }, (_, index) => {
@@ -76,10 +70,6 @@ export function scriptCounter(simulator, pid) {
   simulator[pid.controller].setRawBytes(pid.identifierHex, () =>
     encodeRawValue(pid, ++readCount)
   );
-}
-
-export function getSteps(numbers) {
-  return numbers.slice(1).map((number, index) => number - numbers[index]);
 }
 
 /** Adds a scripted car and views of the samples to a started app. */

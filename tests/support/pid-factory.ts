@@ -47,3 +47,13 @@ export function createVariable(index: number): string {
     .map(weight => String.fromCharCode(97 + (Math.floor(index / weight) % 26)))
     .join('');
 }
+
+/** Creates `count` definitions that differ only in their variable. */
+export function createPidDefinitions(
+  count: number,
+  overrides: Partial<PidDefinition> = {}
+): PidDefinition[] {
+  return Array.from({ length: count }, (_, index) =>
+    createPidDefinition({ variable: createVariable(index), ...overrides })
+  );
+}

@@ -33,6 +33,11 @@ export const pressButton = name => pressByRole('button', name);
 
 export const openTab = name => pressByRole('tab', name);
 
+export async function chooseMenuItem(menuLabel, name) {
+  await pressButton(menuLabel);
+  await pressByRole('menuitem', name);
+}
+
 export async function typeText(label, text) {
   const input = await screen.findByLabelText(label);
 

@@ -1,3 +1,4 @@
+import { formatHexNumber } from './hex';
 import { createPidDefinition } from './pid-factory';
 
 const IDENTIFIERS = { c: '5001', r: '5002', d: '5003' };
@@ -24,7 +25,7 @@ export const SCRIPTED_PIDS = [
   })
 ];
 
-const formatUint16 = value => (value & 0xffff).toString(16).padStart(4, '0');
+const formatUint16 = value => formatHexNumber(value & 0xffff, 2);
 
 export function setPidValues(simulator, valuesByVariable) {
   for (const [variable, value] of Object.entries(valuesByVariable)) {
@@ -41,8 +42,4 @@ export function countEngineReads(simulator) {
   );
 
   return counter;
-}
-
-export function getDifferences(values) {
-  return values.slice(1).map((value, index) => value - values[index]);
 }

@@ -14,6 +14,13 @@ export const SIMULATED_ADAPTER = {
   name: 'BLE_TO_ISOTP20'
 };
 
+/** The `lastAdapter` preference after a connection to the simulator. */
+export const LAST_ADAPTER = {
+  ...SIMULATED_ADAPTER,
+  firmwareVersion: null,
+  lastConnectedAt: '2026-06-01T10:00:00.000Z'
+};
+
 const STEP_MS = 50;
 const WAIT_TIMEOUT_MS = 60_000;
 

@@ -3,7 +3,7 @@ import {
   getDefaultChannelIndexes
 } from '../../../src/features/analysis/channel-roles';
 import { findTargetIndex } from '../../../src/features/analysis/channel-targets';
-import { parseTestChannel } from '../../support/log-factory';
+import { parseTestChannel } from '../../support/signal-factory';
 
 function getRoleLabels(labels, overrides = {}) {
   const roles = assignRoles(labels.map(parseTestChannel), overrides);

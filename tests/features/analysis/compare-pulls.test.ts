@@ -8,7 +8,7 @@ import {
   createPulse,
   createRamp,
   parseTestChannel
-} from '../../support/log-factory';
+} from '../../support/signal-factory';
 
 const RPM = 'Engine Speed (rpm)';
 const GEAR = 'Gear (gear)';

@@ -3,7 +3,7 @@ import {
   createColumns,
   createPulse,
   createRamp
-} from '../../support/log-factory';
+} from '../../support/signal-factory';
 
 const RPM = 'Engine Speed (rpm)';
 const PEDAL = 'Pedal (%)';

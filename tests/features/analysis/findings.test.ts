@@ -3,7 +3,7 @@ import {
   createColumns,
   createPulse,
   createRamp
-} from '../../support/log-factory';
+} from '../../support/signal-factory';
 
 const PEDAL = 'Pedal (%)';
 const PUT = 'PUT (kPa)';
@@ -47,7 +47,7 @@ async function getFindings(
 }
 
 /** Returns every finding that is not a pass, as "severity: title: detail". */
-async function getProblems(signals, options) {
+async function getFailedChecks(signals, options) {
   return (await getFindings(signals, options))
     .filter(finding => finding.severity !== 'ok')
     .map(({ severity, title, detail }) => `${severity}: ${title}: ${detail}`);
@@ -66,7 +66,7 @@ test('spool-up and the lift raise no finding', async () => {
 
 test('a pedal dip and the spool after it raise no finding', async () => {
   expect(
-    await getProblems({
+    await getFailedChecks({
       [PEDAL]: seconds =>
         seconds >= 4 && seconds < 4.2 ? 0 : HEALTHY_PULL[PEDAL](seconds),
       [PUT]: createRamp(...SPOOL, [4, 250], [4.2, 150], [5, 250]),
@@ -117,13 +117,13 @@ describe('knock', () => {
       ['warning: Knock on cylinder 2: -1.5° at 3,000 rpm, from before the pull']
     ]
   ])('%s', async (_, signal, expected) => {
-    expect(await getProblems({ [KNOCK]: signal })).toEqual(expected);
+    expect(await getFailedChecks({ [KNOCK]: signal })).toEqual(expected);
   });
 });
 
 test('knock channels that count from 0 are named, not numbered', async () => {
   expect(
-    await getProblems({
+    await getFailedChecks({
       'Knock Cyl 1 (°)': undefined,
       [KNOCK]: undefined,
       'Knock[0] (°)': 0,
@@ -196,7 +196,7 @@ describe('boost', () => {
       ]
     ]
   ])('%s', async (_, points, expected) => {
-    expect(await getProblems({ [PUT]: createRamp(...points) })).toEqual(
+    expect(await getFailedChecks({ [PUT]: createRamp(...points) })).toEqual(
       expected
     );
   });
@@ -219,16 +219,16 @@ describe('boost', () => {
   });
 
   test('is gauge pressure in psig, whatever its name', async () => {
-    expect(await getProblems({ [PUT]: undefined, 'PUT (psig)': 21.6 })).toEqual(
-      [
-        'unchecked: Boost not checked: Only one of PUT and PUT SP is absolute pressure'
-      ]
-    );
+    expect(
+      await getFailedChecks({ [PUT]: undefined, 'PUT (psig)': 21.6 })
+    ).toEqual([
+      'unchecked: Boost not checked: Only one of PUT and PUT SP is absolute pressure'
+    ]);
   });
 
   test('is worded in the display units', async () => {
     expect(
-      await getProblems(
+      await getFailedChecks(
         { [PUT]: createRamp(...SPOOL, [5, 250], [6, 230]) },
         { units: 'imperial' }
       )
@@ -237,13 +237,13 @@ describe('boost', () => {
 
   test('is compared with a target in another unit', async () => {
     expect(
-      await getProblems({ [PUT_SP]: undefined, 'PUT SP (bar)': 2.5 })
+      await getFailedChecks({ [PUT_SP]: undefined, 'PUT SP (bar)': 2.5 })
     ).toEqual([]);
   });
 
   test('as gauge pressure is not compared with an absolute target', async () => {
     expect(
-      await getProblems(
+      await getFailedChecks(
         { 'Boost (kPa)': 150 },
         { overrides: { chargePressure: [10] } }
       )
@@ -298,7 +298,7 @@ describe('fuelling', () => {
       ['warning: Fuel pressure under target: FP DI 15 % low at 4,000 rpm']
     ]
   ])('%s', async (_, signals, expected) => {
-    expect(await getProblems(signals)).toEqual(expected);
+    expect(await getFailedChecks(signals)).toEqual(expected);
   });
 });
 
@@ -339,7 +339,7 @@ test.each([
     'Fuel pressure not checked: Readings of FP DI, FP DI SP are missing'
   ]
 ])('missing data never passes: %p', async (signals, expected) => {
-  expect(await getProblems(signals)).toEqual([`unchecked: ${expected}`]);
+  expect(await getFailedChecks(signals)).toEqual([`unchecked: ${expected}`]);
 });
 
 test.each([

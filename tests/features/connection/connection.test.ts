@@ -3,13 +3,7 @@ import {
   createTransmissionPids,
   startScenario
 } from '../../support/link-scenario';
-import { SIMULATED_ADAPTER } from '../../support/start-runtime';
-
-const LAST_ADAPTER = {
-  ...SIMULATED_ADAPTER,
-  firmwareVersion: null,
-  lastConnectedAt: '2026-06-01T10:00:00.000Z'
-};
+import { LAST_ADAPTER, SIMULATED_ADAPTER } from '../../support/start-runtime';
 
 function startConnection(options = {}) {
   return startScenario(createEnginePids(2), options);
@@ -181,7 +175,7 @@ describe('STmin', () => {
 });
 
 describe('link loss', () => {
-  test('an adapter that is connected but mute counts as lost', async () => {
+  test('an adapter that is connected but unresponsive counts as lost', async () => {
     const scenario = await startConnection();
     await scenario.connect();
 

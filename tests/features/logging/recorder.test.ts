@@ -1,13 +1,13 @@
+import { getDifferences } from '../../support/differences';
 import {
   countEngineReads,
-  getDifferences,
   SCRIPTED_PIDS,
   setPidValues
 } from '../../support/scripted-pids';
 import { startRuntime } from '../../support/start-runtime';
 
 /** Connects with the trigger `d>70` failing, and runs long enough to fill the pre-roll. */
-async function startCar(preferences = {}) {
+async function startConnectedApp(preferences = {}) {
   const app = await startRuntime({
     pids: SCRIPTED_PIDS,
     preferences: { equation: 'd>70', ...preferences }
@@ -33,17 +33,16 @@ async function startCar(preferences = {}) {
 }
 
 async function startLogging(preferences = {}) {
-  const car = await startCar(preferences);
+  const app = await startConnectedApp(preferences);
+  app.recorder.arm();
+  await app.holdPedal(100, 2000);
 
-  car.recorder.arm();
-  await car.holdPedal(100, 2000);
-
-  return car;
+  return app;
 }
 
 describe('starting', () => {
   it('logs nothing while Off', async () => {
-    const { holdPedal, getLogStates } = await startCar();
+    const { holdPedal, getLogStates } = await startConnectedApp();
 
     await holdPedal(100, 1000);
 
@@ -90,7 +89,7 @@ describe('starting', () => {
 
 describe('refusing to arm', () => {
   it('refuses below 50 MB of free storage', async () => {
-    const { recorder, phone } = await startCar();
+    const { recorder, phone } = await startConnectedApp();
     phone.files.freeByteCount = 49 * 1024 * 1024;
 
     recorder.arm();
@@ -102,7 +101,7 @@ describe('refusing to arm', () => {
   });
 
   it('refuses an invalid trigger', async () => {
-    const { recorder } = await startCar({ equation: 'x>5' });
+    const { recorder } = await startConnectedApp({ equation: 'x>5' });
 
     recorder.arm();
 
@@ -124,7 +123,7 @@ describe('refusing to arm', () => {
   });
 
   it('turns Off when the PID of the trigger is turned off', async () => {
-    const { recorder, runtime } = await startCar();
+    const { recorder, runtime } = await startConnectedApp();
     recorder.arm();
 
     await runtime.pidList.setEnabled(
@@ -216,7 +215,7 @@ describe('stopping', () => {
 
 describe('running with the screen off', () => {
   it('holds the wake lock and the background service while Armed', async () => {
-    const { recorder, phone } = await startCar();
+    const { recorder, phone } = await startConnectedApp();
 
     recorder.arm();
 

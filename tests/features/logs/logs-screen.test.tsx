@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { createNewSession, createRows } from '../../support/log-factory';
 import {
+  chooseMenuItem,
   openTab,
   pressButton,
-  pressByRole,
   renderApp,
   typeText
 } from '../../support/render-app';
@@ -24,11 +24,6 @@ async function openLogs(state = 'complete') {
   await openTab('Logs');
 
   return { ...app, writer };
-}
-
-async function chooseAction(label) {
-  await pressButton('Actions for Run 1');
-  await pressByRole('menuitem', label);
 }
 
 async function importFile(content) {
@@ -71,7 +66,7 @@ test('a recording log cannot be deleted', async () => {
 test('a confirmed deletion removes the log', async () => {
   await openLogs();
 
-  await chooseAction('Delete');
+  await chooseMenuItem('Actions for Run 1', 'Delete');
   await pressButton('Delete');
 
   expect(await screen.findByText('No logs yet')).toBeOnTheScreen();
@@ -80,7 +75,7 @@ test('a confirmed deletion removes the log', async () => {
 test('a cancelled deletion keeps the log', async () => {
   await openLogs();
 
-  await chooseAction('Delete');
+  await chooseMenuItem('Actions for Run 1', 'Delete');
   await pressButton('Cancel');
 
   expect(screen.getByText('Run 1')).toBeOnTheScreen();
@@ -89,7 +84,7 @@ test('a cancelled deletion keeps the log', async () => {
 test('a saved name and note show in the list', async () => {
   await openLogs();
 
-  await chooseAction('Name and note');
+  await chooseMenuItem('Actions for Run 1', 'Name and note');
   await typeText('Name', ' Revision 7 ');
   await typeText('Note', '98 RON');
   await pressButton('Save');
@@ -102,7 +97,7 @@ test('a saved name and note show in the list', async () => {
 test('an export is shared as a CSV file', async () => {
   const { phone } = await openLogs();
 
-  await chooseAction('Export CSV');
+  await chooseMenuItem('Actions for Run 1', 'Export CSV');
 
   expect(phone.files.exportedFiles).toEqual([
     {

@@ -1,10 +1,11 @@
 import * as fc from 'fast-check';
 import { createPidDecoder } from '../../../src/features/pids/decode-pid';
+import { toBytes } from '../../support/hex';
 import { createPidDefinition } from '../../support/pid-factory';
 
 /** Decodes `hex` behind one byte of padding, so that the offset matters. */
 function decodeHex(hex, overrides) {
-  const bytes = Uint8Array.from(Buffer.from(`AA${hex}`, 'hex'));
+  const bytes = toBytes(`AA${hex}`);
   const pid = createPidDefinition({ byteLength: hex.length / 2, ...overrides });
 
   return createPidDecoder(pid)(new DataView(bytes.buffer), 1);

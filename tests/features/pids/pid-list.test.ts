@@ -2,7 +2,10 @@ import BetterSqlite3 from 'better-sqlite3';
 import { createNodeSqlConnection } from '../../../dev/node/sqlite-connection';
 import { openDatabase } from '../../../src/db/database';
 import { loadPidList } from '../../../src/features/pids/pid-list';
-import { createPidDefinition, createVariable } from '../../support/pid-factory';
+import {
+  createPidDefinition,
+  createPidDefinitions
+} from '../../support/pid-factory';
 
 const MANIFOLD = createPidDefinition({ name: 'Manifold', variable: 'm' });
 const PEDAL = createPidDefinition({ name: 'Pedal', variable: 'p' });
@@ -12,12 +15,6 @@ const BOOST = createPidDefinition({
   mode: 'calculated',
   expression: 'm - 100'
 });
-
-function createDefinitions(count, overrides = {}) {
-  return Array.from({ length: count }, (_, index) =>
-    createPidDefinition({ variable: createVariable(index), ...overrides })
-  );
-}
 
 async function createList(definitions) {
   const sqlite = new BetterSqlite3(':memory:');
@@ -96,7 +93,7 @@ describe('storage', () => {
   });
 
   it('deletes everything', async () => {
-    const { list, reloadPids } = await createList(createDefinitions(500));
+    const { list, reloadPids } = await createList(createPidDefinitions(500));
 
     await list.deleteAll();
 
@@ -154,12 +151,12 @@ describe('rules', () => {
     ['already used by Manifold', [MANIFOLD, { ...PEDAL, variable: 'm' }]],
     ['no PID has that variable', [BOOST]],
     ['calculated from itself', [BOOST, { ...MANIFOLD, expression: 'x + b' }]],
-    ['at most 500 PIDs', createDefinitions(501)],
-    ['At most 100 mode 3E', createDefinitions(101, { mode: '3E' })],
-    ['At most 8 enabled engine', createDefinitions(9, { isPriority: true })],
+    ['at most 500 PIDs', createPidDefinitions(501)],
+    ['At most 100 mode 3E', createPidDefinitions(101, { mode: '3E' })],
+    ['At most 8 enabled engine', createPidDefinitions(9, { isPriority: true })],
     [
       'At most 6 enabled transmission',
-      createDefinitions(7, { isPriority: true, controller: 'transmission' })
+      createPidDefinitions(7, { isPriority: true, controller: 'transmission' })
     ]
   ])('refuses a whole batch: %s', async (message, definitions) => {
     const { list, reloadPids } = await createList([]);
@@ -170,7 +167,7 @@ describe('rules', () => {
 
   it('refuses to enable a 101st mode 3E PID', async () => {
     const { list, ids } = await createList(
-      createDefinitions(101, { mode: '3E', enabled: false })
+      createPidDefinitions(101, { mode: '3E', enabled: false })
     );
 
     await list.setEnabled(ids.slice(1), true);

@@ -1,13 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { readCsvFixture } from '../../support/csv-fixtures';
 import { createPidDefinition } from '../../support/pid-factory';
 import {
+  chooseMenuItem,
   openTab,
   pressButton,
   pressByRole,
   renderApp,
   typeText
 } from '../../support/render-app';
-import { readFixture } from './csv/import-helpers';
 
 const PIDS = [
   createPidDefinition({ name: 'Manifold', variable: 'm', tabField: 'A|DIAL' }),
@@ -31,11 +32,6 @@ async function openList({ pids = PIDS, equation = '' } = {}) {
 
 const getRowPattern = name => new RegExp(`^${name}, variable`);
 const openEditor = name => pressButton(getRowPattern(name));
-
-async function chooseMenuItem(menuLabel, name) {
-  await pressButton(menuLabel);
-  await pressByRole('menuitem', name);
-}
 
 async function selectRows(...names) {
   await chooseMenuItem('PID list actions', 'Select PIDs');
@@ -98,7 +94,7 @@ describe('list', () => {
     expect(getColumn('name')).toEqual(['Pedal']);
   });
 
-  it('gives priority after explaining the trade', async () => {
+  it('gives priority after explaining the trade-off', async () => {
     const { getColumn } = await openList();
 
     await selectRows('Pedal', 'Boost');
@@ -125,7 +121,7 @@ describe('list', () => {
 describe('import', () => {
   async function pickFixture(name) {
     const app = await openList({ pids: [] });
-    app.phone.files.pickerFile = { name, content: readFixture(name) };
+    app.phone.files.pickerFile = { name, content: readCsvFixture(name) };
     await pressButton('Import CSV');
 
     return app;
@@ -215,7 +211,7 @@ describe('editor', () => {
     expect(screen.queryByText(/not available on the transmission/)).toBeNull();
   });
 
-  it('unfolds Advanced to show an error in it', async () => {
+  it('expands Advanced to show an error in it', async () => {
     await openList();
 
     await openEditor('Pedal');

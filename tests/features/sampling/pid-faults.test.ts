@@ -1,9 +1,9 @@
+import { getRowGapsMs } from '../../support/differences';
 import {
   createEnginePids,
   createRamPids,
   createTransmissionPids,
   getCarValue,
-  getSteps,
   scriptPid,
   startScenario
 } from '../../support/link-scenario';
@@ -15,7 +15,7 @@ function getExpectedValues(pids, unreadPids) {
 }
 
 function getLongestGapMs(samples) {
-  return Math.max(...getSteps(samples.map(sample => sample.timestampMs)));
+  return Math.max(...getRowGapsMs(samples));
 }
 
 describe('found by the probe', () => {
@@ -181,7 +181,7 @@ describe('found by the probe', () => {
     );
   });
 
-  test('"response pending" is waited out', async () => {
+  test('"response pending" extends the timeout', async () => {
     const pids = createEnginePids(2);
     const scenario = await startScenario(pids, {
       preferences: { intervalMs: 1000 }
@@ -232,7 +232,7 @@ describe('found by the probe', () => {
 describe('arising in the stream', () => {
   const pids = createEnginePids(12);
 
-  test('a refusal lands on its own PID, and its neighbours return', async () => {
+  test('a refusal is attributed to its own PID, and the others recover', async () => {
     const scenario = await startScenario(pids);
     await scenario.connect();
 

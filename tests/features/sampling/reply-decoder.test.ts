@@ -7,10 +7,10 @@ import {
   OMITTED
 } from '../../../src/features/sampling/reply-decoder';
 import { CONTROLLERS } from '../../../src/protocol/controller';
-import { toBytes } from '../../protocol/hex';
+import { toBytes } from '../../support/hex';
 import { createPid, createVariable } from '../../support/pid-factory';
 
-const OPTIONS = { seed: 22, numRuns: 300 };
+const PROPERTY_OPTIONS = { seed: 22, numRuns: 300 };
 
 // Few identifiers, so that the controllers often share them.
 const pidsArbitrary = fc
@@ -94,7 +94,7 @@ test('a plan polls each PID in exactly one request', () => {
 
       expect(pidIndexes.sort((a, b) => a - b)).toEqual([...pids.keys()]);
     }),
-    OPTIONS
+    PROPERTY_OPTIONS
   );
 });
 
@@ -119,7 +119,7 @@ test('every complete reply is attributed to its request', () => {
         }
       }
     ),
-    OPTIONS
+    PROPERTY_OPTIONS
   );
 });
 
@@ -142,7 +142,7 @@ test('a reply with omissions is never attributed to another request', () => {
         }
       }
     ),
-    OPTIONS
+    PROPERTY_OPTIONS
   );
 });
 
@@ -175,7 +175,7 @@ test('arbitrary bytes never give a value outside the payload', () => {
         });
       }
     ),
-    OPTIONS
+    PROPERTY_OPTIONS
   );
 });
 

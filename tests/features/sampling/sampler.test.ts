@@ -1,9 +1,9 @@
+import { getDifferences, getRowGapsMs } from '../../support/differences';
 import {
   createEnginePids,
   createRamPids,
   createTransmissionPids,
   getCarValue,
-  getSteps,
   scriptCounter,
   scriptPid,
   startScenario
@@ -21,10 +21,6 @@ function getRowsPerSecond(samples) {
   const durationMs = samples.at(-1).timestampMs - samples[0].timestampMs;
 
   return ((samples.length - 1) * 1000) / durationMs;
-}
-
-function getRowGapsMs(samples) {
-  return getSteps(samples.map(sample => sample.timestampMs));
 }
 
 describe('values', () => {
@@ -128,9 +124,9 @@ describe('rate', () => {
     const samples = await scenario.collectSamples(20_000);
 
     expect(getRowsPerSecond(samples)).toBeGreaterThanOrEqual(49.5);
-    expect(new Set(getSteps(samples.map(({ values }) => values[0])))).toEqual(
-      new Set([1])
-    );
+    expect(
+      new Set(getDifferences(samples.map(({ values }) => values[0])))
+    ).toEqual(new Set([1]));
     expect(scenario.runtime.samples.store.getState()).toMatchObject({
       rowsPerSecond: 50,
       isRateLimited: false
@@ -190,9 +186,9 @@ describe('rate', () => {
     const samples = await scenario.collectSamples(4000);
 
     expect(new Set(getRowGapsMs(samples))).toEqual(new Set([400]));
-    expect(getSteps(samples.map(({ values }) => values.at(-1)))).not.toContain(
-      0
-    );
+    expect(
+      getDifferences(samples.map(({ values }) => values.at(-1)))
+    ).not.toContain(0);
   });
 });
 
@@ -209,7 +205,9 @@ describe('priority', () => {
 
     const samples = await prioritised.collectSamples(5000);
 
-    expect(getSteps(samples.map(({ values }) => values[6]))).not.toContain(0);
+    expect(
+      getDifferences(samples.map(({ values }) => values[6]))
+    ).not.toContain(0);
     expect(
       getRowsPerSecond(samples) /
         getRowsPerSecond(await plain.collectSamples(5000))
@@ -223,7 +221,7 @@ describe('priority', () => {
 
     const samples = (await scenario.collectSamples(1000)).slice(0, 21);
 
-    const steps = getSteps(samples.map(({ values }) => values[1]));
+    const steps = getDifferences(samples.map(({ values }) => values[1]));
     expect(steps.filter(step => step === 1)).toHaveLength(4);
     expect(steps.filter(step => step === 0)).toHaveLength(16);
   });

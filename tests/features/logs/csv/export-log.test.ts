@@ -58,7 +58,7 @@ test('a log that is recording exports every stored row', async () => {
   );
 });
 
-test('progress is reported after each piece', async () => {
+test('progress is reported after each block', async () => {
   const fractions = [];
 
   await logs.exportLog(await recordLongLog(), {

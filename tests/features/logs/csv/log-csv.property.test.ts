@@ -3,7 +3,7 @@ import { createMemoryInputFile } from '../../../../dev/memory-input-file';
 import { UserError } from '../../../../src/lib/errors';
 import { createLogChannel, openTestLogs } from '../../../support/log-factory';
 
-const SETTINGS = { seed: 20260310, numRuns: 200 };
+const PROPERTY_OPTIONS = { seed: 20260310, numRuns: 200 };
 
 const createTextArbitrary = (characters, minLength) =>
   fc
@@ -69,11 +69,11 @@ test('export then import returns the same labels, times and values', async () =>
         startedAt
       });
     }),
-    SETTINGS
+    PROPERTY_OPTIONS
   );
 });
 
-test('where the pieces of a file end does not change the log', async () => {
+test('where the chunks of a file end does not change the log', async () => {
   const note = `"${'λ'.repeat(40)}\r\nsecond line"`;
   const lines = Array.from(
     { length: 3000 },
@@ -85,22 +85,22 @@ test('where the pieces of a file end does not change the log', async () => {
   await fc.assert(
     fc.asyncProperty(
       fc.integer({ min: 500, max: 5000 }),
-      async pieceByteCount => {
+      async chunkByteCount => {
         const file = createMemoryInputFile('log.csv', text);
 
         const { values } = await logs.importFile({
           ...file,
-          readBytes: () => file.readBytes(pieceByteCount)
+          readBytes: () => file.readBytes(chunkByteCount)
         });
 
         expect(values[1]).toEqual(expectedValues);
       }
     ),
-    { ...SETTINGS, numRuns: 10 }
+    { ...PROPERTY_OPTIONS, numRuns: 10 }
   );
 });
 
-test('a damaged file gives a sound log or a message for the user', async () => {
+test('a damaged file gives a valid log or a message for the user', async () => {
   const text = 'Time,A (rpm),B\n0,1,2.5\n0.04,3,\n0.04,5,6\n0.12,7,8\n';
   const editArbitrary = fc.tuple(
     fc.nat(text.length),
@@ -128,6 +128,6 @@ test('a damaged file gives a sound log or a message for the user', async () => {
         expect(result.values.flat().map(Math.abs)).not.toContain(Infinity);
       }
     }),
-    { ...SETTINGS, numRuns: 1000 }
+    { ...PROPERTY_OPTIONS, numRuns: 1000 }
   );
 });

@@ -2,13 +2,14 @@ import * as fc from 'fast-check';
 import { formatPidCsv } from '../../../../src/features/pids/csv/export-pids';
 import { DEFAULT_PID_FIELDS } from '../../../../src/features/pids/pid-fields';
 import { pidSchema } from '../../../../src/features/pids/pid.schema';
+import { readCsvFixture } from '../../../support/csv-fixtures';
 import {
   createPidDefinition,
-  createVariable
+  createPidDefinitions
 } from '../../../support/pid-factory';
-import { getSkipReasons, importText, readFixture } from './import-helpers';
+import { getSkipReasons, importText } from './import-helpers';
 
-const CLEAN_LIST = readFixture('pids-clean.csv');
+const CLEAN_LIST = readCsvFixture('pids-clean.csv');
 const MANIFOLD = createPidDefinition({ name: 'Manifold', variable: 'm' });
 const BOOST = createPidDefinition({
   name: 'Boost',
@@ -32,13 +33,13 @@ describe('import', () => {
   });
 
   it('reads a list as a spreadsheet saved it', () => {
-    expect(importText(readFixture('pids-spreadsheet-saved.csv'))).toEqual(
+    expect(importText(readCsvFixture('pids-spreadsheet-saved.csv'))).toEqual(
       importText(CLEAN_LIST)
     );
   });
 
   it('skips each invalid row with its own reason', () => {
-    const plan = importText(readFixture('pids-invalid-rows.csv'));
+    const plan = importText(readCsvFixture('pids-invalid-rows.csv'));
 
     expect(
       plan.skippedRows.map(row => `${row.lineNumber}: ${row.reason}`)
@@ -52,7 +53,7 @@ describe('import', () => {
   });
 
   it('adds a row with an unknown style and reports it', () => {
-    const plan = importText(readFixture('pids-invalid-rows.csv'));
+    const plan = importText(readCsvFixture('pids-invalid-rows.csv'));
 
     expect(plan.definitions[1].tabField).toBe('Default|DIAL');
     expect(plan.adjustments).toMatchObject([{ lineNumber: 8 }]);
@@ -78,9 +79,7 @@ describe('import', () => {
   });
 
   it('removes priority past the limit', () => {
-    const pids = Array.from({ length: 9 }, (_, index) =>
-      createPidDefinition({ variable: createVariable(index), isPriority: true })
-    );
+    const pids = createPidDefinitions(9, { isPriority: true });
 
     expect(importPids(pids).definitions.map(pid => pid.isPriority)).toEqual([
       ...Array(8).fill(true),
@@ -89,9 +88,7 @@ describe('import', () => {
   });
 
   it('refuses a file that would take the list past 500 PIDs', () => {
-    const pids = Array.from({ length: 500 }, (_, index) =>
-      createPidDefinition({ variable: createVariable(index) })
-    );
+    const pids = createPidDefinitions(500);
 
     expect(() => importPids(pids, [MANIFOLD])).toThrow('at most 500 PIDs');
   });

@@ -1,9 +1,10 @@
 import Papa from 'papaparse';
 import { createPidCalculator } from '../../../../src/features/pids/calculate-pids';
+import { readCsvFixture } from '../../../support/csv-fixtures';
 import { createPidDefinition } from '../../../support/pid-factory';
-import { getSkipReasons, importText, readFixture } from './import-helpers';
+import { getSkipReasons, importText } from './import-helpers';
 
-const COMMUNITY_LIST = readFixture('pids-community.csv');
+const COMMUNITY_LIST = readCsvFixture('pids-community.csv');
 const DEFAULT_CELLS = {
   Unit: 'kPa',
   Equation: 'x',

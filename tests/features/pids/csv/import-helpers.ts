@@ -1,10 +1,5 @@
-import { readFileSync } from 'node:fs';
 import { parsePidFile } from '../../../../src/features/pids/csv/pid-file';
 import { planImport } from '../../../../src/features/pids/csv/plan-import';
-
-export function readFixture(name) {
-  return readFileSync(`${__dirname}/../../../fixtures/csv/${name}`, 'utf8');
-}
 
 export function importText(text, options = {}) {
   return planImport(parsePidFile(text), { listedPids: [], ...options });

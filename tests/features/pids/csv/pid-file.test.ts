@@ -3,10 +3,11 @@ import { createMemoryInputFile } from '../../../../dev/memory-input-file';
 import { readPidFile } from '../../../../src/features/pids/csv/pid-file';
 import { findPidListError } from '../../../../src/features/pids/pid-list-rules';
 import { UserError } from '../../../../src/lib/errors';
-import { importText, readFixture } from './import-helpers';
+import { readCsvFixture } from '../../../support/csv-fixtures';
+import { importText } from './import-helpers';
 
-const CLEAN_LIST = readFixture('pids-clean.csv');
-const COMMUNITY_LIST = readFixture('pids-community.csv');
+const CLEAN_LIST = readCsvFixture('pids-clean.csv');
+const COMMUNITY_LIST = readCsvFixture('pids-community.csv');
 
 const mapLines = (text, transform) =>
   text.trimEnd().split('\n').map(transform).join('\n');
@@ -71,7 +72,7 @@ describe.each([
 
 it.each([
   ['is empty', 'a.csv', '\n'],
-  ['is a log', 'a.csv', readFixture('log-repeated-time.csv')],
+  ['is a log', 'a.csv', readCsvFixture('log-repeated-time.csv')],
   ['is a workbook', 'a.xlsx', Uint8Array.of(0x50, 0x4b, 3, 4, 0xff, 0xfe)],
   ['not UTF-8', 'a.csv', Buffer.from(CLEAN_LIST, 'latin1')],
   ['no PID list header', 'a.csv', 'a,b\n1,2'],

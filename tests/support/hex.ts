@@ -5,3 +5,10 @@ export function toBytes(hex) {
 export function toHex(bytes) {
   return Buffer.from(bytes).toString('hex').toUpperCase();
 }
+
+export function formatHexNumber(value, byteCount) {
+  return value
+    .toString(16)
+    .toUpperCase()
+    .padStart(byteCount * 2, '0');
+}
