@@ -1,3 +1,5 @@
+import { clampNumber } from './clamp';
+
 /** Describes a quantity to a gauge or a graph, whether it is live or logged. */
 export interface Channel {
   name: string;
@@ -28,8 +30,9 @@ export function getDecimalPlaces(
     Math.max(Math.abs(channel.rangeMin), Math.abs(channel.rangeMax)) || 1;
   const integerDigitCount = Math.floor(Math.log10(magnitude)) + 1;
 
-  return Math.min(
-    Math.max(SIGNIFICANT_DIGIT_COUNT - integerDigitCount, 0),
+  return clampNumber(
+    SIGNIFICANT_DIGIT_COUNT - integerDigitCount,
+    0,
     MAX_DERIVED_DECIMAL_PLACES
   );
 }

@@ -1,6 +1,9 @@
 /** Shown in place of a value that was not read. */
 export const UNREAD_TEXT = '—';
 
+/** Shown as a suffix of the number, not as a separate label. */
+export const DEGREE_UNIT = '°';
+
 /** Formats a reading with fixed decimals, never as "-0.0". NaN is unread. */
 export function formatReading(value: number, decimalPlaces: number): string {
   'worklet';
@@ -27,7 +30,7 @@ function groupThousands(numberText: string): string {
 export function appendUnit(numberText: string, unit: string): string {
   'worklet';
 
-  return unit === '' || unit === '°'
+  return unit === '' || unit === DEGREE_UNIT
     ? `${numberText}${unit}`
     : `${numberText} ${unit}`;
 }

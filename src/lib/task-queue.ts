@@ -1,3 +1,5 @@
+import { ignoreRejection } from './errors';
+
 export type EnqueueTask = <T>(task: () => Promise<T>) => Promise<T>;
 
 /** Runs tasks one at a time, in order. A rejected task does not stop the queue. */
@@ -6,7 +8,8 @@ export function createTaskQueue(): EnqueueTask {
 
   return task => {
     const result = tail.then(task);
-    tail = result.catch(() => undefined);
+    // The caller receives the rejection through `result`.
+    tail = result.catch(ignoreRejection);
 
     return result;
   };

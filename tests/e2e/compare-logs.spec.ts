@@ -1,12 +1,12 @@
 import { createPullLog, formatLogCsv } from '../features/review/log-fixture';
+import { createCsvFile } from '../support/csv-files';
 import { expect, test } from '../support/preview';
 
 function createLogFile(name, pull) {
-  return {
-    name: `${name}.csv`,
-    mimeType: 'text/csv',
-    buffer: Buffer.from(formatLogCsv(createPullLog([pull]), `${name}.bin`))
-  };
+  return createCsvFile(
+    `${name}.csv`,
+    formatLogCsv(createPullLog([pull]), `${name}.bin`)
+  );
 }
 
 async function importLog(page, preview, file) {

@@ -1,4 +1,4 @@
-import Papa from 'papaparse';
+import { createCsvFile, parseCsvRecords } from '../support/csv-files';
 import { expect, test } from '../support/preview';
 
 /** A list in the format that tuners share, with variables that the import must shorten. */
@@ -53,11 +53,10 @@ test('leads from an empty install to a comparison and an export', async ({
 }) => {
   await test.step('import a list', async () => {
     await preview.open('empty');
-    await preview.pickFile(() => preview.pressButton('Import CSV'), {
-      name: 'pids.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from(COMMUNITY_LIST)
-    });
+    await preview.pickFile(
+      () => preview.pressButton('Import CSV'),
+      createCsvFile('pids.csv', COMMUNITY_LIST)
+    );
     await preview.pressButton('Add 7 PIDs');
   });
 
@@ -104,11 +103,7 @@ test('leads from an empty install to a comparison and an export', async ({
     const { text } = await preview.readExport(() =>
       preview.pressButton('Export CSV')
     );
-    const rows = Papa.parse(text, {
-      header: true,
-      dynamicTyping: true,
-      skipEmptyLines: true
-    }).data;
+    const rows = parseCsvRecords(text);
 
     expect(Math.max(...rows.map(row => row['Boost (bar)']))).toBeCloseTo(
       1.7,

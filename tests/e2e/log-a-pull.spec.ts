@@ -1,4 +1,4 @@
-import Papa from 'papaparse';
+import { parseCsvRecords } from '../support/csv-files';
 import { expect, test } from '../support/preview';
 
 const ENGINE_SPEED_IDENTIFIER = 'F40C';
@@ -59,11 +59,7 @@ test('connects, logs a pull, graphs it and exports the values that the car sent'
     const { name, text } = await preview.readExport(() =>
       preview.pressButton('Export CSV')
     );
-    const rows = Papa.parse(text, {
-      header: true,
-      dynamicTyping: true,
-      skipEmptyLines: true
-    }).data;
+    const rows = parseCsvRecords(text);
     const sentValues = await page.evaluate('globalThis.sentValues');
 
     /** Expects `column` to be an unbroken run of the values sent for one identifier. */

@@ -1,3 +1,4 @@
+import { createCsvFile } from '../support/csv-files';
 import { expect, test } from '../support/preview';
 
 const COMMUNITY_LIST_PATH = 'tests/fixtures/csv/pids-community.csv';
@@ -39,11 +40,7 @@ test('an exported list imports as the same list', async ({ page, preview }) => {
   await preview.pressButton('Select all');
   await preview.pressButton('Delete selected');
   await preview.pressButton('Delete');
-  await importFile(page, preview, {
-    name,
-    mimeType: 'text/csv',
-    buffer: Buffer.from(text)
-  });
+  await importFile(page, preview, createCsvFile(name, text));
 
   expect(await getStoredPids(preview)).toEqual(importedPids);
 });

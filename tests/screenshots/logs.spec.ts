@@ -1,10 +1,7 @@
+import { createCsvFile } from '../support/csv-files';
 import { expect, test } from '../support/preview';
 
 const REPEATED_TIME_LOG = 'tests/fixtures/csv/log-repeated-time.csv';
-
-function createCsvFile(name, text) {
-  return { name, mimeType: 'text/csv', buffer: Buffer.from(text) };
-}
 
 function importLog(preview, file) {
   return preview.pickFile(() => preview.pressButton('Import a log'), file);

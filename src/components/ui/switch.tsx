@@ -17,15 +17,9 @@ interface SwitchProps {
   label: string;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
-  disabled?: boolean;
 }
 
-export function Switch({
-  label,
-  isOn,
-  onChange,
-  disabled
-}: SwitchProps): ReactElement {
+export function Switch({ label, isOn, onChange }: SwitchProps): ReactElement {
   const thumbOffset = useDerivedValue(() =>
     withSpring(isOn ? THUMB_TRAVEL : 0, CONTROL_SPRING)
   );
@@ -43,7 +37,6 @@ export function Switch({
       role="switch"
       aria-label={label}
       aria-checked={isOn}
-      disabled={disabled}
       onPress={handlePress}
       className="h-12 justify-center"
     >

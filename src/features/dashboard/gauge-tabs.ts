@@ -54,8 +54,8 @@ export function findTab(tabs: readonly GaugeTab[], tabName: string): GaugeTab {
 }
 
 /**
- * The first claim on a position gets it. A later claim takes the next slot that
- * nobody claimed, and gauges without a position then fill the gaps.
+ * The first request for a `position` gets that slot. A later one gets the next
+ * unrequested slot, and requests with a null `position` then fill the free slots.
  */
 function assignSlots(requests: readonly SlotRequest[]): TabGauge[] {
   const gaugesBySlotIndex = new Map<number, TabGauge>();

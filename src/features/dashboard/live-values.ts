@@ -57,7 +57,7 @@ function createReadingTable(pids: readonly Pid[]): ReadingTable {
   };
 }
 
-/** Tracks every sample, whichever screen is open. A changed PID list starts afresh. */
+/** Tracks every sample, whichever screen is open. A changed PID list resets it. */
 export function createLiveValues({
   samples,
   connection,

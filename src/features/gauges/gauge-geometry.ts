@@ -1,3 +1,4 @@
+import { clampNumber } from '../../lib/clamp';
 import type { GaugeStyle } from '../../lib/gauge-style';
 import type { Rect, Size } from './gauge.types';
 
@@ -16,7 +17,7 @@ const SPACING = 8;
 const RANGE_LABEL_HEIGHT = 16;
 /** The arc's caps are centred about 30° below its centre: 1.5 radii from its top. */
 const ARC_HEIGHT_RATIO = 1.5;
-/** A smaller arc gives up its range labels to keep the numerals large. */
+/** A smaller arc omits its range labels to keep the numerals large. */
 const MIN_LABELLED_ARC_RADIUS = 56;
 
 export interface Point {
@@ -87,8 +88,9 @@ export function getGaugeGeometry(
   const { track, value } = getBodyGeometry(style, body, right);
   const unitFontSize =
     textScale *
-    Math.min(
-      Math.max(size.width * 0.075, UNIT_FONT_SIZE_RANGE.min),
+    clampNumber(
+      size.width * 0.075,
+      UNIT_FONT_SIZE_RANGE.min,
       UNIT_FONT_SIZE_RANGE.max
     );
 

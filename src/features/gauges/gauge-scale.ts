@@ -1,4 +1,5 @@
 import type { Channel } from '../../lib/channel';
+import { clampNumber } from '../../lib/clamp';
 import type { Reading } from './reading';
 
 // A fraction is a position along a gauge: 0 at `rangeMin`, 1 at `rangeMax`.
@@ -12,19 +13,22 @@ export interface FractionSpan {
 }
 
 /** Clamps to the range. An empty range gives 0. */
-function getFraction({ rangeMin, rangeMax }: Range, value: number): number {
+function getRangeFraction(
+  { rangeMin, rangeMax }: Range,
+  value: number
+): number {
   'worklet';
 
   return rangeMin === rangeMax
     ? 0
-    : Math.min(Math.max((value - rangeMin) / (rangeMax - rangeMin), 0), 1);
+    : clampNumber((value - rangeMin) / (rangeMax - rangeMin), 0, 1);
 }
 
 function getSpan(range: Range, first: number, second: number): FractionSpan {
   'worklet';
 
-  const firstFraction = getFraction(range, first);
-  const secondFraction = getFraction(range, second);
+  const firstFraction = getRangeFraction(range, first);
+  const secondFraction = getRangeFraction(range, second);
 
   return {
     start: Math.min(firstFraction, secondFraction),
@@ -55,7 +59,7 @@ export function getPeakFraction(range: Range, { min, max }: Reading): number {
   const peakDirection =
     range.rangeMin + range.rangeMax - 2 * getOrigin(range) || min + max;
 
-  return getFraction(range, peakDirection < 0 ? min : max);
+  return getRangeFraction(range, peakDirection < 0 ? min : max);
 }
 
 /** Returns the parts of the range that lie past a warning limit. */

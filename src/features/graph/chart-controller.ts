@@ -25,9 +25,9 @@ export interface ChartController {
   showInterval(viewport: Interval, cursorX?: number): void;
   resetZoom(): void;
   /** Zooms around `anchorFraction` of the viewport; by default, the cursor. */
-  zoom(scale: number, anchorFraction?: number): void;
+  zoomView(scale: number, anchorFraction?: number): void;
   /** Moves the viewport by `fraction` of its span. */
-  pan(fraction: number): void;
+  panView(fraction: number): void;
   moveCursor(x: number): void;
   /** Moves by at least one cursor stop, and pans to follow the cursor. */
   stepCursor(direction: 1 | -1): void;
@@ -67,7 +67,7 @@ export function createChartController(xAxis: ChartXAxis): ChartController {
     showInterval: (viewport, cursorX) =>
       setView(clampViewport(viewport, xAxis), cursorX),
     resetZoom: () => setView(domain),
-    zoom(scale, anchorFraction) {
+    zoomView(scale, anchorFraction) {
       // Two touches at one position report a scale of 0, and then NaN.
       if (!(scale > 0 && Number.isFinite(scale))) {
         return;
@@ -79,7 +79,7 @@ export function createChartController(xAxis: ChartXAxis): ChartController {
 
       setView(zoomViewport(viewport, scale, anchor, xAxis));
     },
-    pan(fraction) {
+    panView(fraction) {
       const { viewport } = store.getState();
 
       setView(panViewport(viewport, fraction * getSpan(viewport), xAxis));

@@ -5,7 +5,7 @@ import { getTraceExtent } from './trace';
 
 /** All lanes share one canvas, which must fit the GPU's texture size. */
 export const MAX_LANE_COUNT = 10;
-/** Larger text would leave the lines no room. */
+/** A larger font scale would leave too little height for the plots. */
 export const MAX_CHART_FONT_SCALE = 1.3;
 
 const AXIS_FONT_SIZE = 11;

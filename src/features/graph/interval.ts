@@ -1,3 +1,5 @@
+import { clampNumber } from '../../lib/clamp';
+
 /** A closed interval with `min <= max`. */
 export interface Interval {
   min: number;
@@ -17,7 +19,7 @@ export function containsValue(interval: Interval, value: number): boolean {
 }
 
 export function clampValue(value: number, interval: Interval): number {
-  return Math.min(Math.max(value, interval.min), interval.max);
+  return clampNumber(value, interval.min, interval.max);
 }
 
 /** Returns the position of `value`: 0 at `interval.min`, 1 at `interval.max`. */

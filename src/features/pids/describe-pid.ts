@@ -1,4 +1,4 @@
-import { findDependents } from './pid-dependencies';
+import { filterByQuery } from '../../lib/search';
 import type { Pid, PidDefinition } from './pid.types';
 
 /** The columns of a list row after its name: "22 · F40C · rpm · Default|ROUND|0". */
@@ -17,23 +17,9 @@ export function describePid(pid: PidDefinition): string {
 
 /** Keeps the PIDs whose row contains every word of `query`. */
 export function searchPids(pids: readonly Pid[], query: string): Pid[] {
-  const words = query.toLowerCase().match(/\S+/g) ?? [];
-
-  return pids.filter(pid => {
-    const text =
-      `${pid.name} ${pid.variable} ${describePid(pid)}`.toLowerCase();
-
-    return words.every(word => text.includes(word));
-  });
-}
-
-/** Returns the enabled PIDs that stay unread because an input is disabled. */
-export function findPidsWithDisabledInput(pids: readonly Pid[]): Set<Pid> {
-  const disabledVariables = pids
-    .filter(pid => !pid.enabled)
-    .map(pid => pid.variable);
-
-  return new Set(
-    findDependents(pids, disabledVariables).filter(pid => pid.enabled)
+  return filterByQuery(
+    pids,
+    query,
+    pid => `${pid.name} ${pid.variable} ${describePid(pid)}`
   );
 }

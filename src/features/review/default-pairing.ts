@@ -10,7 +10,7 @@ import {
 } from './load-pulls';
 
 // These bound the search, however many logs there are and however long.
-const MAX_NEIGHBOUR_COUNT = 8;
+const MAX_SEARCHED_LOG_COUNT = 8;
 const MAX_SEARCHED_ROW_COUNT = 250_000;
 
 /** The two sides of a comparison. Without a baseline, one has to be chosen. */
@@ -24,7 +24,7 @@ function limitSearch(summaries: readonly LogSummary[]): string[] {
   const ids: string[] = [];
   let totalRowCount = 0;
 
-  for (const { id, rowCount } of summaries.slice(0, MAX_NEIGHBOUR_COUNT)) {
+  for (const { id, rowCount } of summaries.slice(0, MAX_SEARCHED_LOG_COUNT)) {
     totalRowCount += rowCount;
 
     if (totalRowCount <= MAX_SEARCHED_ROW_COUNT) {
@@ -61,16 +61,18 @@ function pairInOrder(first: LoadedPull, second: LoadedPull): PullPairing {
     : { baseline: second, candidate: first };
 }
 
-/** Returns the `pulls` that overlap `subject`, the widest overlap first. */
-function rankPartners(
+/** Returns the `pulls` that overlap `selectedPull`, the widest overlap first. */
+function rankByOverlap(
   pulls: readonly LoadedPull[],
-  subject: LoadedPull
+  selectedPull: LoadedPull
 ): LoadedPull[] {
   const countCommonRpms = (other: LoadedPull): number =>
-    createCommonRpms(other.pull, subject.pull).length;
+    createCommonRpms(other.pull, selectedPull.pull).length;
 
   return pulls
-    .filter(other => !isSamePull(other, subject) && countCommonRpms(other) > 0)
+    .filter(
+      other => !isSamePull(other, selectedPull) && countCommonRpms(other) > 0
+    )
     .sort((first, second) => countCommonRpms(second) - countCommonRpms(first));
 }
 
@@ -84,31 +86,33 @@ export async function loadDefaultPairing(
   units: UnitSystem
 ): Promise<PullPairing | null> {
   const ownPulls = await loadPulls(repository, reference.sessionId, units);
-  const subject = ownPulls.find(pull => isSamePull(pull, reference));
+  const selectedPull = ownPulls.find(pull => isSamePull(pull, reference));
   const { summaries } = repository.store.getState();
   let fallback: LoadedPull | undefined;
 
-  if (!subject) {
+  if (!selectedPull) {
     return null;
   }
 
-  for (const sessionId of listSearchedIds(summaries, subject.sessionId)) {
-    const partners = rankPartners(
-      sessionId === subject.sessionId
+  for (const sessionId of listSearchedIds(summaries, selectedPull.sessionId)) {
+    const overlappingPulls = rankByOverlap(
+      sessionId === selectedPull.sessionId
         ? ownPulls
         : await loadPulls(repository, sessionId, units),
-      subject
+      selectedPull
     );
-    const match = partners.find(({ pull }) => pull.gear === subject.pull.gear);
+    const match = overlappingPulls.find(
+      ({ pull }) => pull.gear === selectedPull.pull.gear
+    );
 
     if (match) {
-      return pairInOrder(subject, match);
+      return pairInOrder(selectedPull, match);
     }
 
-    fallback ??= partners[0];
+    fallback ??= overlappingPulls[0];
   }
 
   return fallback
-    ? pairInOrder(subject, fallback)
-    : { baseline: null, candidate: subject };
+    ? pairInOrder(selectedPull, fallback)
+    : { baseline: null, candidate: selectedPull };
 }

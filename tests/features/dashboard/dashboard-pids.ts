@@ -1,7 +1,7 @@
 import { STARTER_PIDS } from '../../../src/features/dashboard/starter-pids';
 import { createPidDefinition, createVariable } from '../../support/pid-factory';
 
-export const SPEED_PID = createPidDefinition({ scale: 0.25 });
+export const ENGINE_SPEED_PID = createPidDefinition({ scale: 0.25 });
 
 export const KNOCK_PID = createPidDefinition({
   name: 'Knock Cyl 2',

@@ -7,10 +7,10 @@ import {
 } from '../../support/gauge-queries';
 import { createPidDefinition } from '../../support/pid-factory';
 import { pressButton, renderApp } from '../../support/render-app';
-import { KNOCK_PID, LONG_PID_LIST, SPEED_PID } from './dashboard-pids';
+import { KNOCK_PID, LONG_PID_LIST, ENGINE_SPEED_PID } from './dashboard-pids';
 
 async function renderConnectedApp(options = {}) {
-  const app = await renderApp({ pids: [SPEED_PID], ...options });
+  const app = await renderApp({ pids: [ENGINE_SPEED_PID], ...options });
 
   app.simulator.setVariable('engineRpm', 3000);
   await app.connect();
@@ -43,7 +43,7 @@ describe('gauges', () => {
 
   it('show a refusal on the refused PID alone', async () => {
     const { simulator, advance, connect } = await renderApp({
-      pids: [SPEED_PID, KNOCK_PID]
+      pids: [ENGINE_SPEED_PID, KNOCK_PID]
     });
 
     simulator.engine.refuseIdentifier('200B', 0x33);
@@ -195,7 +195,7 @@ describe('the patch notice', () => {
   it('explains an unpatched ECU while mode 22 keeps running', async () => {
     const { simulator, advance, connect } = await renderApp({
       pids: [
-        SPEED_PID,
+        ENGINE_SPEED_PID,
         createPidDefinition({
           name: 'Torque',
           variable: 't',
@@ -251,7 +251,7 @@ describe('the keep-awake setting', () => {
   );
 
   it('holds no wake lock while disconnected', async () => {
-    const { phone } = await renderApp({ pids: [SPEED_PID] });
+    const { phone } = await renderApp({ pids: [ENGINE_SPEED_PID] });
 
     expect(phone.wakeLockCount).toBe(0);
   });

@@ -2,11 +2,11 @@ import { EMPTY_READING } from '../../../src/features/gauges/reading';
 import { createPid } from '../../support/pid-factory';
 import { setUpLiveValues } from './live-values-harness';
 
-const SPEED = createPid({ variable: 'r' });
+const ENGINE_SPEED = createPid({ variable: 'r' });
 const BOOST = createPid({ variable: 'b', name: 'Boost', unit: 'bar' });
 
 function setUpWithHistory() {
-  const harness = setUpLiveValues([SPEED, BOOST]);
+  const harness = setUpLiveValues([ENGINE_SPEED, BOOST]);
 
   harness.emitSample(800, -0.7);
   harness.emitSample(6400, 1.8);
@@ -17,15 +17,15 @@ function setUpWithHistory() {
 
 describe('live values', () => {
   it('are unread before the first sample', () => {
-    expect(setUpLiveValues([SPEED]).liveValues.getReading(SPEED.id)).toEqual(
-      EMPTY_READING
-    );
+    expect(
+      setUpLiveValues([ENGINE_SPEED]).liveValues.getReading(ENGINE_SPEED.id)
+    ).toEqual(EMPTY_READING);
   });
 
   it('track the value, min and max of each PID', () => {
     const { liveValues } = setUpWithHistory();
 
-    expect(liveValues.getReading(SPEED.id)).toEqual({
+    expect(liveValues.getReading(ENGINE_SPEED.id)).toEqual({
       value: 3000,
       min: 800,
       max: 6400
@@ -42,7 +42,7 @@ describe('live values', () => {
 
     emitSample(NaN, 0);
 
-    expect(liveValues.getReading(SPEED.id)).toEqual({
+    expect(liveValues.getReading(ENGINE_SPEED.id)).toEqual({
       value: NaN,
       min: 800,
       max: 6400
@@ -54,7 +54,7 @@ describe('live values', () => {
 
     liveValues.resetExtremes();
 
-    expect(liveValues.getReading(SPEED.id)).toEqual({
+    expect(liveValues.getReading(ENGINE_SPEED.id)).toEqual({
       value: 3000,
       min: 3000,
       max: 3000
@@ -73,7 +73,7 @@ describe('live values', () => {
     liveValues.resetExtremes();
     emitSample(1200, 0);
 
-    expect(liveValues.getReading(SPEED.id)).toEqual({
+    expect(liveValues.getReading(ENGINE_SPEED.id)).toEqual({
       value: 1200,
       min: 1200,
       max: 1200
@@ -99,7 +99,7 @@ describe('live values', () => {
 
     interrupt(harness);
 
-    expect(harness.liveValues.getReading(SPEED.id)).toEqual({
+    expect(harness.liveValues.getReading(ENGINE_SPEED.id)).toEqual({
       value: NaN,
       min: 800,
       max: 6400
@@ -109,18 +109,18 @@ describe('live values', () => {
   it('forget readings from before a change to the PID list', () => {
     const { liveValues, pidList } = setUpWithHistory();
 
-    pidList.store.setState({ pids: [{ ...SPEED, scale: 4 }] });
+    pidList.store.setState({ pids: [{ ...ENGINE_SPEED, scale: 4 }] });
 
-    expect(liveValues.getReading(SPEED.id)).toEqual(EMPTY_READING);
+    expect(liveValues.getReading(ENGINE_SPEED.id)).toEqual(EMPTY_READING);
   });
 
   it('follow the order of a changed PID list', () => {
     const { liveValues, pidList, emitSample } = setUpWithHistory();
 
-    pidList.store.setState({ pids: [BOOST, SPEED] });
+    pidList.store.setState({ pids: [BOOST, ENGINE_SPEED] });
     emitSample(1.1, 5000);
 
-    expect(liveValues.getReading(SPEED.id)).toEqual({
+    expect(liveValues.getReading(ENGINE_SPEED.id)).toEqual({
       value: 5000,
       min: 5000,
       max: 5000

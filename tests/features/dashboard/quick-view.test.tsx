@@ -9,7 +9,7 @@ import {
 } from '../../support/gauge-queries';
 import { createPidDefinition } from '../../support/pid-factory';
 import { openTab, pressButton, renderApp } from '../../support/render-app';
-import { SPEED_PID } from './dashboard-pids';
+import { ENGINE_SPEED_PID } from './dashboard-pids';
 
 const openFullScreen = () =>
   longPress(screen.getByRole('button', { name: 'Quick View' }));
@@ -17,7 +17,7 @@ const openFullScreen = () =>
 describe('Quick View', () => {
   it('opens a summary of the tab on a tap', async () => {
     const { simulator, advance, connect } = await renderApp({
-      pids: [SPEED_PID]
+      pids: [ENGINE_SPEED_PID]
     });
 
     simulator.setVariable('engineRpm', 3000);
@@ -56,7 +56,7 @@ describe('Quick View', () => {
   });
 
   it('is landscape and awake in full screen', async () => {
-    const { phone } = await renderApp({ pids: [SPEED_PID] });
+    const { phone } = await renderApp({ pids: [ENGINE_SPEED_PID] });
 
     await openFullScreen();
 
@@ -69,7 +69,7 @@ describe('Quick View', () => {
   ])(
     'returns to a portrait Dashboard on a tap on %s',
     async (_title, getTarget) => {
-      const { phone } = await renderApp({ pids: [SPEED_PID] });
+      const { phone } = await renderApp({ pids: [ENGINE_SPEED_PID] });
 
       await openFullScreen();
       await act(async () => fireEvent.press(getTarget()));

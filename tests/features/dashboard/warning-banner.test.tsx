@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { getGaugeLabel, longPress } from '../../support/gauge-queries';
 import { openTab, pressButton, renderApp } from '../../support/render-app';
-import { KNOCK_PID, SPEED_PID } from './dashboard-pids';
+import { KNOCK_PID, ENGINE_SPEED_PID } from './dashboard-pids';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -15,7 +15,7 @@ const BANNER_LABEL = `Warning: ${WARNING_TEXT}`;
 /** Knocks for 300 ms on a gauge that is not on the Default tab. */
 async function renderAfterKnock() {
   const app = await renderApp({
-    pids: [SPEED_PID, { ...KNOCK_PID, tabField: 'Ignition' }]
+    pids: [ENGINE_SPEED_PID, { ...KNOCK_PID, tabField: 'Ignition' }]
   });
 
   notificationAsync.mockClear();

@@ -2,7 +2,7 @@ import { describeWarningValue } from '../../../src/features/dashboard/describe-w
 import { createPid } from '../../support/pid-factory';
 import { setUpLiveValues } from './live-values-harness';
 
-const SPEED = createPid({ variable: 'r', warnMax: 6900 });
+const ENGINE_SPEED = createPid({ variable: 'r', warnMax: 6900 });
 const KNOCK = createPid({
   variable: 'k',
   name: 'Knock Cyl 2',
@@ -11,7 +11,7 @@ const KNOCK = createPid({
   warnMin: -2
 });
 
-function setUpWarnings(pids = [KNOCK, SPEED]) {
+function setUpWarnings(pids = [KNOCK, ENGINE_SPEED]) {
   const harness = setUpLiveValues(pids);
   const { warnings } = harness.liveValues;
   const handleExcursionStart = jest.fn();
@@ -168,12 +168,17 @@ describe('describeWarningValue', () => {
   it.each([
     [
       'adds the engine speed',
-      [KNOCK, SPEED],
+      [KNOCK, ENGINE_SPEED],
       [-3.4, 5720],
       '-3.4° at 5,720 rpm'
     ],
-    ['omits an unread engine speed', [KNOCK, SPEED], [-3.4, NaN], '-3.4°'],
-    ['does not repeat the engine speed', [SPEED], [7010], '7,010 rpm'],
+    [
+      'omits an unread engine speed',
+      [KNOCK, ENGINE_SPEED],
+      [-3.4, NaN],
+      '-3.4°'
+    ],
+    ['does not repeat the engine speed', [ENGINE_SPEED], [7010], '7,010 rpm'],
     [
       'uses display units, while the limit stays in the PID’s unit',
       [OIL],

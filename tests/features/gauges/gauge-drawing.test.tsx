@@ -3,7 +3,7 @@ import { createGaugeDrawing } from '../../../src/features/gauges/drawing/gauge-d
 import { createGaugeTheme } from '../../../src/features/gauges/drawing/gauge-theme';
 import {
   createGlyphFont,
-  measureText
+  measureTextEms
 } from '../../../src/features/gauges/drawing/glyph-font';
 import { layOutValue } from '../../../src/features/gauges/drawing/value-layout';
 import { getGaugeHeight } from '../../../src/features/gauges/gauge-geometry';
@@ -54,7 +54,8 @@ function createDrawing(style, channelOverrides = {}) {
 
 function measureValue(drawing, reading) {
   const layout = layOutValue(drawing, reading, theme.numeralFont);
-  const width = measureText(theme.numeralFont, layout.text) * layout.fontSize;
+  const width =
+    measureTextEms(theme.numeralFont, layout.text) * layout.fontSize;
 
   return { ...layout, right: layout.x + width };
 }

@@ -12,41 +12,41 @@ beforeEach(() => {
 });
 
 test('keeps the anchor in position while zooming', () => {
-  controller.zoom(2, 0.2);
+  controller.zoomView(2, 0.2);
 
   expect(getViewport()).toEqual({ min: 1000, max: 6000 });
 });
 
 test('zooms around the cursor by default', () => {
   controller.moveCursor(8000);
-  controller.zoom(2);
+  controller.zoomView(2);
 
   expect(getViewport()).toEqual({ min: 4000, max: 9000 });
 });
 
 test('stops zooming in at the minimum span', () => {
-  controller.zoom(1000, 0.5);
-  controller.zoom(2, 0);
+  controller.zoomView(1000, 0.5);
+  controller.zoomView(2, 0);
 
   expect(getViewport()).toEqual({ min: 4900, max: 5100 });
 });
 
 test('stops zooming out at the domain', () => {
-  controller.zoom(2, 1);
-  controller.zoom(0.1, 0);
+  controller.zoomView(2, 1);
+  controller.zoomView(0.1, 0);
 
   expect(getViewport()).toEqual({ min: 0, max: 10_000 });
 });
 
 test.each([0, NaN, Infinity])('ignores a scale of %d', scale => {
-  controller.zoom(scale, 0.5);
+  controller.zoomView(scale, 0.5);
 
   expect(getViewport()).toEqual({ min: 0, max: 10_000 });
 });
 
 test('keeps the span when a pan reaches the end of the domain', () => {
   controller.showInterval({ min: 6000, max: 8000 });
-  controller.pan(5);
+  controller.panView(5);
 
   expect(getViewport()).toEqual({ min: 8000, max: 10_000 });
 });

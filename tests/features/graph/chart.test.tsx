@@ -15,6 +15,7 @@ import { createChartController } from '../../../src/features/graph/chart-control
 import { computeChartLayout } from '../../../src/features/graph/chart-layout';
 import { Chart } from '../../../src/features/graph/components/chart';
 import { ThemeProvider } from '../../../src/theme/theme-provider';
+import { expectVisibleRange } from '../../support/chart-queries';
 import { createTestModel } from './chart-fixtures';
 
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
@@ -65,12 +66,6 @@ function fireGesture(testId, activation, ...updates) {
 function adjustValue(label, actionName) {
   fireEvent(screen.getByLabelText(label), 'accessibilityAction', {
     nativeEvent: { actionName }
-  });
-}
-
-function expectVisibleRange(text) {
-  expect(screen.getByLabelText('Visible range')).toHaveAccessibilityValue({
-    text
   });
 }
 

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { expectVisibleRange } from '../../support/chart-queries';
 import {
   openTab,
   pressButton,
@@ -18,12 +19,6 @@ async function renderLog(log = KNOCKING_LOG, appOptions = {}) {
   await openLogDetail('Stage 2');
 
   return { ...app, writer };
-}
-
-function expectVisibleRange(text) {
-  expect(screen.getByLabelText('Visible range')).toHaveAccessibilityValue({
-    text
-  });
 }
 
 test('graphs engine speed, boost with its target, and knock at first', async () => {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native-css/components';
 import { Icon } from '../../../components/ui/icon';
 import { Text } from '../../../components/ui/text';
-import { DEGREE_UNIT } from '../drawing/gauge-drawing';
+import { DEGREE_UNIT } from '../../../lib/format';
 import { getGaugeGeometry, type GaugeGeometry } from '../gauge-geometry';
 import type { Gauge, GaugeFault } from '../gauge.types';
 

@@ -6,7 +6,7 @@ import type { Reading } from '../reading';
 import { drawTrackSpan, drawTrackTick } from './draw-track';
 import type { GaugeDrawing } from './gauge-drawing';
 import type { GaugeTheme } from './gauge-theme';
-import { drawText, measureText } from './glyph-font';
+import { drawText, measureTextEms } from './glyph-font';
 import { layOutValue } from './value-layout';
 
 // A worklet captures its helpers when it is defined, so they come first.
@@ -28,8 +28,9 @@ function drawExtremes(
     { caption: 'Min', text: formatReading(min, decimalPlaces) },
     { caption: 'Max', text: formatReading(max, decimalPlaces) }
   ].map(({ caption, text }) => {
-    const textOffsetEms = measureText(captionFont, caption) + CAPTION_GAP_EMS;
-    const widthEms = textOffsetEms + measureText(numeralFont, text);
+    const textOffsetEms =
+      measureTextEms(captionFont, caption) + CAPTION_GAP_EMS;
+    const widthEms = textOffsetEms + measureTextEms(numeralFont, text);
 
     return { caption, text, textOffsetEms, widthEms };
   });

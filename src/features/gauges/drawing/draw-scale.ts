@@ -5,7 +5,7 @@ import { getWarningSpans } from '../gauge-scale';
 import { drawTrackSpan, drawTrackTick, getTrackPoint } from './draw-track';
 import type { GaugeDrawing } from './gauge-drawing';
 import type { GaugeTheme } from './gauge-theme';
-import { drawText, measureText } from './glyph-font';
+import { drawText, measureTextEms } from './glyph-font';
 
 const TICK_INTERVAL_COUNT = 20;
 const TICKS_PER_MAJOR_TICK = 5;
@@ -68,7 +68,7 @@ function drawRangeLabels(
   const texts = [channel.rangeMin, channel.rangeMax].map(bound =>
     formatReading(bound, decimalPlaces).replace(TRAILING_ZEROS_PATTERN, '$1')
   );
-  const widthsEms = texts.map(text => measureText(captionFont, text));
+  const widthsEms = texts.map(text => measureTextEms(captionFont, text));
   const fontSize = Math.min(
     RANGE_LABEL_FONT_SIZE,
     (track.radius * 0.7) / Math.max(...widthsEms)

@@ -1,4 +1,5 @@
 import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
+import { clampNumber } from '../../../lib/clamp';
 import {
   ARC_START_DEGREES,
   ARC_SWEEP_DEGREES,
@@ -48,10 +49,7 @@ function insetSpan(track: Track, { start, end }: FractionSpan): FractionSpan {
       : Math.hypot(track.end.x - track.start.x, track.end.y - track.start.y);
   const capFraction = TRACK_THICKNESS / 2 / trackLength;
   // A span shorter than its two caps becomes a dot inside the track.
-  const middle = Math.min(
-    Math.max((start + end) / 2, capFraction),
-    1 - capFraction
-  );
+  const middle = clampNumber((start + end) / 2, capFraction, 1 - capFraction);
   const halfLength = Math.max((end - start) / 2 - capFraction, MIN_HALF_LENGTH);
 
   return { start: middle - halfLength, end: middle + halfLength };

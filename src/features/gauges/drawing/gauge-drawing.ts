@@ -1,12 +1,10 @@
 import { getDecimalPlaces } from '../../../lib/channel';
+import { DEGREE_UNIT } from '../../../lib/format';
 import { measureTextWidth } from '../../../lib/text-width';
 import { getGaugeGeometry, type GaugeGeometry } from '../gauge-geometry';
 import type { Gauge } from '../gauge.types';
 import type { GaugeTheme } from './gauge-theme';
 import { BASE_FONT_SIZE } from './glyph-font';
-
-/** Drawn as part of the number, not as a label after it. */
-export const DEGREE_UNIT = '°';
 
 const UNIT_GAP = 4;
 

@@ -43,7 +43,7 @@ export function createGlyphFont(font: SkFont): GlyphFont {
 }
 
 /** Returns the width of `text` in ems: multiples of the font size. */
-export function measureText({ glyphs }: GlyphFont, text: string): number {
+export function measureTextEms({ glyphs }: GlyphFont, text: string): number {
   'worklet';
 
   let width = 0;

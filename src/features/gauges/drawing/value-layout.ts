@@ -2,7 +2,11 @@ import { formatReading, UNREAD_TEXT } from '../../../lib/format';
 import { NUMERAL_HEIGHT_RATIO } from '../gauge-geometry';
 import type { Reading } from '../reading';
 import type { GaugeDrawing } from './gauge-drawing';
-import { measureText, type GlyphFont, type TextPlacement } from './glyph-font';
+import {
+  measureTextEms,
+  type GlyphFont,
+  type TextPlacement
+} from './glyph-font';
 
 const MAX_UNREAD_FONT_SIZE = 34;
 
@@ -29,14 +33,14 @@ function measureField(
   const numbers = isUnread ? [value] : [value, min, max];
   const suffix = isUnread ? '' : valueSuffix;
   const measureNumber = (number: number): number =>
-    measureText(font, formatReading(number, decimalPlaces));
+    measureTextEms(font, formatReading(number, decimalPlaces));
 
   return {
     text: formatReading(value, decimalPlaces) + suffix,
     numberEms: measureNumber(value),
     maxNumberEms: Math.max(...numbers.map(measureNumber)),
     maxDigitEms: measureNumber(Math.max(...numbers.map(Math.abs))),
-    suffixEms: measureText(font, suffix)
+    suffixEms: measureTextEms(font, suffix)
   };
 }
 

@@ -51,7 +51,15 @@ function PlotLayers({
   );
   // Moving the cursor reuses the element, and with it the paths.
   const frameDrawing = useMemo(
-    () => <FrameDrawing {...{ lanes, frame, layout, palette, font }} />,
+    () => (
+      <FrameDrawing
+        lanes={lanes}
+        frame={frame}
+        layout={layout}
+        palette={palette}
+        font={font}
+      />
+    ),
     [lanes, frame, layout, palette, font]
   );
 
@@ -60,7 +68,13 @@ function PlotLayers({
       <Canvas style={StyleSheet.absoluteFill}>
         {frameDrawing}
         {containsValue(viewport, cursorX) && (
-          <CursorDrawing {...{ lanes, frame, view, layout, palette }} />
+          <CursorDrawing
+            lanes={lanes}
+            frame={frame}
+            view={view}
+            layout={layout}
+            palette={palette}
+          />
         )}
       </Canvas>
       {lanes.map((lane, laneIndex) => (

@@ -36,7 +36,7 @@ export function ChartToolbar({
           icon={ZoomOutIcon}
           tone="mutedForeground"
           disabled={!canZoomOut}
-          onPress={() => controller.zoom(1 / ZOOM_STEP_SCALE)}
+          onPress={() => controller.zoomView(1 / ZOOM_STEP_SCALE)}
           className="h-11 w-11"
         />
         <IconButton
@@ -44,7 +44,7 @@ export function ChartToolbar({
           icon={ZoomInIcon}
           tone="mutedForeground"
           disabled={!canZoomIn}
-          onPress={() => controller.zoom(ZOOM_STEP_SCALE)}
+          onPress={() => controller.zoomView(ZOOM_STEP_SCALE)}
           className="h-11 w-11"
         />
       </View>

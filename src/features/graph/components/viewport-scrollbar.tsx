@@ -28,7 +28,7 @@ export function ViewportScrollbar({
     () =>
       createHorizontalPan().onChange(({ changeX }) => {
         const span = getSpan(controller.store.getState().viewport);
-        controller.pan((changeX / width) * (getSpan(domain) / span));
+        controller.panView((changeX / width) * (getSpan(domain) / span));
       }),
     [controller, domain, width]
   );
@@ -38,7 +38,7 @@ export function ViewportScrollbar({
     <AdjustableView
       label="Visible range"
       valueText={`${formatValue(viewport.min)} to ${formatValue(viewport.max)}`}
-      onAdjust={direction => controller.pan(direction * PAN_STEP_FRACTION)}
+      onAdjust={direction => controller.panView(direction * PAN_STEP_FRACTION)}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       className="flex-1"
     >

@@ -60,7 +60,7 @@ function createPlotGesture(
     .runOnJS(true)
     .withTestId('chart-pinch')
     .onChange(({ scaleChange, focalX }) =>
-      controller.zoom(scaleChange, getPlotFraction(focalX, layout))
+      controller.zoomView(scaleChange, getPlotFraction(focalX, layout))
     );
   // Activates on the first movement, before a scroll view can take the touches.
   const pan = Gesture.Pan()
@@ -69,7 +69,7 @@ function createPlotGesture(
     .minPointers(2)
     .minDistance(1)
     .averageTouches(true)
-    .onChange(({ changeX }) => controller.pan(-changeX / layout.plotWidth));
+    .onChange(({ changeX }) => controller.panView(-changeX / layout.plotWidth));
 
   // A drag that activates cancels the taps.
   return Gesture.Race(

@@ -12,7 +12,7 @@ import type {
   PullComparison
 } from '../../analysis/analysis.types';
 import { formatRpmRange } from '../pull-labels';
-import { FactLine } from './fact-line';
+import { IconCaption } from './icon-caption';
 
 const VERDICT_STYLES: Record<
   ComparisonChange['verdict'],
@@ -84,7 +84,7 @@ export function ChangesTable({
         ))}
       </View>
       {notes.map(note => (
-        <FactLine key={note} icon={InfoIcon} text={note} />
+        <IconCaption key={note} icon={InfoIcon} text={note} />
       ))}
     </Section>
   );

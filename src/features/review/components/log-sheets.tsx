@@ -30,9 +30,9 @@ export function LogSheets({
         channels={channels}
         selectedIndexes={selection.selectedIndexes}
         laneCount={selection.laneGroups.length}
-        canPress={selection.canToggle}
-        onPress={selection.toggle}
-        onReset={selection.reset}
+        canPress={selection.canToggleIndex}
+        onPress={selection.toggleIndex}
+        onReset={selection.resetSelection}
         onClose={onClose}
       />
       <RoleSheet

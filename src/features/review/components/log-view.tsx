@@ -16,8 +16,8 @@ import type { OpenedLog } from '../open-log';
 import { getPullViewport } from '../pull-viewport';
 import { FindingsSection } from './findings-section';
 import { LogChart } from './log-chart';
+import { LogMetadata } from './log-metadata';
 import { LogSheets, type LogSheetName } from './log-sheets';
-import { LogSubject } from './log-subject';
 import { PullChips } from './pull-chips';
 import { ResultView } from './result-view';
 
@@ -48,7 +48,7 @@ export function LogView({
   const openChannels = (): void => setOpenSheet('channels');
 
   function showFinding(pull: Pull, finding: Finding): void {
-    selection.reveal(finding.channelIndexes);
+    selection.revealIndexes(finding.channelIndexes);
     controller.showInterval(getPullViewport(pull), finding.timeMs ?? undefined);
     scrollViewRef.current?.scrollTo({
       y: chartTopRef.current,
@@ -57,8 +57,8 @@ export function LogView({
   }
 
   const chips = <PullChips review={review} onOpenChannels={openChannels} />;
-  const subject = (
-    <LogSubject
+  const metadata = (
+    <LogMetadata
       log={log}
       summary={summary}
       onRename={() => setOpenSheet('label')}
@@ -66,7 +66,7 @@ export function LogView({
     />
   );
   // In landscape the chart fills the screen: the chips move into the header,
-  // and the subject goes under the chart.
+  // and the metadata goes under the chart.
   const header = (
     <ScreenHeader title="Log" onBack={onBack}>
       {isLandscape && <View className="mr-1 flex-8">{chips}</View>}
@@ -87,7 +87,7 @@ export function LogView({
   return (
     <Screen header={header}>
       <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
-        {!isLandscape && subject}
+        {!isLandscape && metadata}
         <View
           onLayout={({ nativeEvent }) => {
             chartTopRef.current = nativeEvent.layout.y;
@@ -97,7 +97,7 @@ export function LogView({
           {!isLandscape && <View className="-mx-4">{chips}</View>}
           <LogChart review={review} onOpenChannels={openChannels} />
         </View>
-        {isLandscape && subject}
+        {isLandscape && metadata}
         <ResultView
           result={analysis}
           loadingLabel="Finding pulls"

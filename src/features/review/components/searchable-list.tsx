@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SearchInput } from '../../../components/ui/search-input';
 import { Text } from '../../../components/ui/text';
+import { filterByQuery } from '../../../lib/search';
 
 interface SearchableListProps<T> {
   items: readonly T[];
@@ -21,15 +22,7 @@ export function SearchableList<T>({
   renderItem
 }: SearchableListProps<T>): ReactElement {
   const [query, setQuery] = useState('');
-  const words = query.toLowerCase().match(/\S+/g) ?? [];
-  const matches =
-    words.length === 0
-      ? items
-      : items.filter(item => {
-          const searchText = getSearchText(item).toLowerCase();
-
-          return words.every(word => searchText.includes(word));
-        });
+  const matches = filterByQuery(items, query, getSearchText);
 
   return (
     <>

@@ -15,7 +15,7 @@ interface UnloadedScreenProps {
   onBack: () => void;
 }
 
-/** Stands in for a screen whose subject is loading, unreadable or missing. */
+/** Replaces a screen while `result` is loading, has failed or is null. */
 export function UnloadedScreen({
   title,
   result,

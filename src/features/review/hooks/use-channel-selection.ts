@@ -16,12 +16,12 @@ import { createLaneContext, groupLanes, type LaneGroup } from '../lane-groups';
 export interface ChannelSelection {
   selectedIndexes: readonly number[];
   laneGroups: readonly LaneGroup[];
-  canToggle(channelIndex: number): boolean;
-  toggle(channelIndex: number): void;
+  canToggleIndex(channelIndex: number): boolean;
+  toggleIndex(channelIndex: number): void;
   /** Returns to the default channels. */
-  reset(): void;
+  resetSelection(): void;
   /** Brings channels into view without changing the remembered choice. */
-  reveal(channelIndexes: readonly number[]): void;
+  revealIndexes(channelIndexes: readonly number[]): void;
 }
 
 /** The graphed channels of a log. The user's choice carries over to other logs. */
@@ -63,10 +63,10 @@ export function useChannelSelection(
   return {
     selectedIndexes,
     laneGroups,
-    canToggle: channelIndex =>
+    canToggleIndex: channelIndex =>
       laneGroups.length < MAX_LANE_COUNT ||
       toggleChannel(selectedIndexes, channelIndex, context) !== null,
-    toggle(channelIndex) {
+    toggleIndex(channelIndex) {
       const indexes = toggleChannel(selectedIndexes, channelIndex, context);
 
       if (indexes) {
@@ -76,8 +76,8 @@ export function useChannelSelection(
         );
       }
     },
-    reset: () => saveSelection(getRestoredIndexes([]), []),
-    reveal: channelIndexes =>
+    resetSelection: () => saveSelection(getRestoredIndexes([]), []),
+    revealIndexes: channelIndexes =>
       setSelectedIndexes(
         revealChannels(selectedIndexes, channelIndexes, context)
       )

@@ -21,11 +21,17 @@ export function DataSection(): ReactElement {
   const [isResetting, setIsResetting] = useState(false);
 
   async function confirmReset(): Promise<void> {
-    const pidCount = formatCount(pidList.store.getState().pids.length, 'PID');
-    const logCount = formatCount(logs.store.getState().summaries.length, 'log');
+    const pidCountText = formatCount(
+      pidList.store.getState().pids.length,
+      'PID'
+    );
+    const logCountText = formatCount(
+      logs.store.getState().summaries.length,
+      'log'
+    );
     const isConfirmed = await requestConfirmation({
       title: 'Reset all data?',
-      message: `This deletes ${pidCount}, ${logCount} and every setting, and disconnects the adapter. It cannot be undone.`,
+      message: `This deletes ${pidCountText}, ${logCountText} and every setting, and disconnects the adapter. It cannot be undone.`,
       confirmLabel: 'Delete everything',
       isDestructive: true
     });

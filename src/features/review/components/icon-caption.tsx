@@ -3,18 +3,18 @@ import { View } from 'react-native-css/components';
 import { Icon, type LucideIcon } from '../../../components/ui/icon';
 import { Text, type Tone } from '../../../components/ui/text';
 
-interface FactLineProps {
+interface IconCaptionProps {
   icon: LucideIcon;
   text: string;
   tone?: Tone;
 }
 
 /** A small line of text with an icon beside its first row. */
-export function FactLine({
+export function IconCaption({
   icon,
   text,
   tone = 'mutedForeground'
-}: FactLineProps): ReactElement {
+}: IconCaptionProps): ReactElement {
   return (
     <View className="flex-row gap-1.5">
       <View className="pt-px">

@@ -21,9 +21,9 @@ import {
 } from '../../logs/log-format';
 import type { LogSummary } from '../../logs/log.types';
 import type { OpenedLog } from '../open-log';
-import { FactLine } from './fact-line';
+import { IconCaption } from './icon-caption';
 
-interface LogSubjectProps {
+interface LogMetadataProps {
   log: OpenedLog;
   /** Follows renames and appends, unlike `log.session`. */
   summary: LogSummary;
@@ -31,13 +31,13 @@ interface LogSubjectProps {
   onReload: () => void;
 }
 
-/** What the log is: its name, size, calibration, note and state. */
-export function LogSubject({
+/** The log's name, size, calibration, note and state. */
+export function LogMetadata({
   log: { session, columns },
   summary,
   onRename,
   onReload
-}: LogSubjectProps): ReactElement {
+}: LogMetadataProps): ReactElement {
   const nowMs = useServices().clock.getEpochMs();
   const title = getLogTitle(summary);
   const calibration = formatCalibration(session.calibration);
@@ -59,18 +59,20 @@ export function LogSubject({
           {`${formatLogDate(summary.startedAt, nowMs)} · ${formatLogSize(summary)}`}
         </Text>
       </Pressable>
-      {calibration !== null && <FactLine icon={CpuIcon} text={calibration} />}
+      {calibration !== null && (
+        <IconCaption icon={CpuIcon} text={calibration} />
+      )}
       {summary.note !== '' && (
-        <FactLine icon={StickyNoteIcon} text={summary.note} />
+        <IconCaption icon={StickyNoteIcon} text={summary.note} />
       )}
       {session.isTimeRebuilt && (
-        <FactLine
+        <IconCaption
           icon={ClockIcon}
           text="The file’s times repeated, so its rows were spread evenly over the same duration."
         />
       )}
       {summary.state === 'interrupted' && (
-        <FactLine
+        <IconCaption
           icon={UnplugIcon}
           tone="warning"
           text="Interrupted. The rows up to that moment were kept."

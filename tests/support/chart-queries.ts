@@ -1,0 +1,7 @@
+import { screen } from '@testing-library/react-native';
+
+export function expectVisibleRange(text) {
+  expect(screen.getByLabelText('Visible range')).toHaveAccessibilityValue({
+    text
+  });
+}
