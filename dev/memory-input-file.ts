@@ -12,10 +12,10 @@ export function createMemoryInputFile(
     name,
     sizeBytes: bytes.length,
     async readBytes(maxByteCount) {
-      const piece = bytes.subarray(offset, offset + maxByteCount);
-      offset += piece.length;
+      const chunk = bytes.subarray(offset, offset + maxByteCount);
+      offset += chunk.length;
 
-      return piece;
+      return chunk;
     },
     close() {}
   };

@@ -25,17 +25,17 @@ async function pickFile(): Promise<InputFile | null> {
 
 /** A download stands in for the share sheet. */
 async function createCsvFile(fileName: string): Promise<OutputFile> {
-  const pieces: string[] = [];
+  const chunks: string[] = [];
 
   return {
-    appendText: async text => void pieces.push(text),
+    appendText: async text => void chunks.push(text),
     async share() {
       const link = document.createElement('a');
-      link.href = URL.createObjectURL(new Blob(pieces, { type: 'text/csv' }));
+      link.href = URL.createObjectURL(new Blob(chunks, { type: 'text/csv' }));
       link.download = fileName;
       link.click();
     },
-    discard: async () => void pieces.splice(0)
+    discard: async () => void chunks.splice(0)
   };
 }
 

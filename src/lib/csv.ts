@@ -37,15 +37,15 @@ export function countLineBreaks(text: string): number {
   return text.split('\n').length - 1;
 }
 
-/** Decodes the pieces of one file in order. Throws a UserError unless it is UTF-8. */
+/** Decodes the chunks of one file in order. Throws a UserError unless it is UTF-8. */
 export function createCsvDecoder(
   fileName: string
-): (bytes: Uint8Array, isLastPiece: boolean) => string {
+): (bytes: Uint8Array, isLastChunk: boolean) => string {
   const decoder = new TextDecoder('utf-8', { fatal: true });
 
-  return (bytes, isLastPiece) => {
+  return (bytes, isLastChunk) => {
     try {
-      return decoder.decode(bytes, { stream: !isLastPiece });
+      return decoder.decode(bytes, { stream: !isLastChunk });
     } catch {
       throw new UserError(
         WORKBOOK_NAME_PATTERN.test(fileName)

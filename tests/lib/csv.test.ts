@@ -10,12 +10,12 @@ import {
 const isTimeHeader = cells => cells.length > 1 && cells[0] === 'Time';
 
 describe('createCsvDecoder', () => {
-  it('joins a character that is split across two pieces', () => {
-    const decodePiece = createCsvDecoder('log.csv');
+  it('joins a character that is split across two chunks', () => {
+    const decodeChunk = createCsvDecoder('log.csv');
 
     expect(
-      decodePiece(Uint8Array.of(0xc2), false) +
-        decodePiece(Uint8Array.of(0xb0), true)
+      decodeChunk(Uint8Array.of(0xc2), false) +
+        decodeChunk(Uint8Array.of(0xb0), true)
     ).toBe('°');
   });
 
