@@ -2,12 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { View } from 'react-native-css/components';
 import { Button } from '../../src/components/ui/button';
-import { ListRow } from '../../src/components/ui/list-row';
 import { Pressable } from '../../src/components/ui/pressable';
 import { Section } from '../../src/components/ui/section';
 import { SegmentedControl } from '../../src/components/ui/segmented-control';
 import { Sheet } from '../../src/components/ui/sheet';
-import { Switch } from '../../src/components/ui/switch';
+import { SwitchRow } from '../../src/components/ui/switch-row';
 import type { Firmware } from '../simulator/adapter/firmware';
 import type { Simulator } from '../simulator/simulator';
 import {
@@ -94,17 +93,12 @@ export function DevPanel({
         {PANEL_TOGGLE_SECTIONS.map(({ title, toggles }) => (
           <Section key={title} title={title}>
             {toggles.map(toggle => (
-              <ListRow
+              <SwitchRow
                 key={toggle.label}
                 title={toggle.label}
                 subtitle={toggle.hint}
-                trailing={
-                  <Switch
-                    label={toggle.label}
-                    isOn={activeToggles.includes(toggle)}
-                    onChange={isOn => handleToggle(toggle, isOn)}
-                  />
-                }
+                isOn={activeToggles.includes(toggle)}
+                onChange={isOn => handleToggle(toggle, isOn)}
               />
             ))}
           </Section>

@@ -8,7 +8,7 @@ import { Section } from '../../../components/ui/section';
 import { ValueRow } from '../../../components/ui/value-row';
 import { useConnection } from '../../connection/connection.context';
 import { usePreference } from '../../preferences/preferences.context';
-import { SwitchRow } from './preference-rows';
+import { PreferenceSwitchRow } from './preference-rows';
 
 export function AdapterSection(): ReactElement {
   const navigation = useNavigation();
@@ -36,7 +36,7 @@ export function AdapterSection(): ReactElement {
       {engineSoftware !== '' && (
         <ValueRow title="ECU software" value={engineSoftware} />
       )}
-      <SwitchRow
+      <PreferenceSwitchRow
         preferenceKey="autoConnect"
         title="Auto-connect"
         subtitle="To the last adapter, at launch"

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native-css/components';
-import { ListRow } from '../../../components/ui/list-row';
 import { SegmentedControl } from '../../../components/ui/segmented-control';
-import { Switch } from '../../../components/ui/switch';
+import { SwitchRow } from '../../../components/ui/switch-row';
 import { Text } from '../../../components/ui/text';
 import { useErrorReporter } from '../../../components/ui/use-error-reporter';
 import {
@@ -26,41 +25,46 @@ function useEditablePreference<Key extends keyof Preferences>(
   return [usePreference(key), saveValue];
 }
 
-interface SwitchRowProps {
+interface PreferenceSwitchRowProps {
   preferenceKey: 'keepAwake' | 'autoConnect';
   title: string;
   subtitle: string;
 }
 
-export function SwitchRow({
+export function PreferenceSwitchRow({
   preferenceKey,
   title,
   subtitle
-}: SwitchRowProps): ReactElement {
+}: PreferenceSwitchRowProps): ReactElement {
   const [isOn, saveValue] = useEditablePreference(preferenceKey);
 
   return (
-    <ListRow
+    <SwitchRow
       title={title}
       subtitle={subtitle}
-      trailing={<Switch label={title} isOn={isOn} onChange={saveValue} />}
+      isOn={isOn}
+      onChange={saveValue}
     />
   );
 }
 
-interface ChoiceRowProps<Key extends 'units' | 'theme' | 'defaultStyle'> {
+interface PreferenceChoiceRowProps<
+  Key extends 'units' | 'theme' | 'defaultStyle'
+> {
   preferenceKey: Key;
   title: string;
   subtitle?: string;
   labels: Record<Preferences[Key], string>;
 }
 
-export function ChoiceRow<Key extends 'units' | 'theme' | 'defaultStyle'>({
+export function PreferenceChoiceRow<
+  Key extends 'units' | 'theme' | 'defaultStyle'
+>({
   preferenceKey,
   title,
   subtitle,
   labels
-}: ChoiceRowProps<Key>): ReactElement {
+}: PreferenceChoiceRowProps<Key>): ReactElement {
   const [value, saveValue] = useEditablePreference(preferenceKey);
   const options = (Object.keys(labels) as Preferences[Key][]).map(option => ({
     value: option,

@@ -11,7 +11,10 @@ import { GAUGE_STYLE_LABELS } from '../../../lib/gauge-style';
 import { usePreference } from '../../preferences/preferences.context';
 import { AdapterSection } from '../components/adapter-section';
 import { DataSection } from '../components/data-section';
-import { ChoiceRow, SwitchRow } from '../components/preference-rows';
+import {
+  PreferenceChoiceRow,
+  PreferenceSwitchRow
+} from '../components/preference-rows';
 
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
@@ -30,23 +33,23 @@ export function SettingsScreen(): ReactElement {
         />
       </Section>
       <Section title="Display">
-        <ChoiceRow
+        <PreferenceChoiceRow
           preferenceKey="units"
           title="Units"
           subtitle="Logs, limits and triggers keep each PID’s own unit"
           labels={{ metric: 'Metric', imperial: 'Imperial' }}
         />
-        <ChoiceRow
+        <PreferenceChoiceRow
           preferenceKey="defaultStyle"
           title="Default gauge style"
           labels={GAUGE_STYLE_LABELS}
         />
-        <ChoiceRow
+        <PreferenceChoiceRow
           preferenceKey="theme"
           title="Theme"
           labels={{ system: 'System', light: 'Light', dark: 'Dark' }}
         />
-        <SwitchRow
+        <PreferenceSwitchRow
           preferenceKey="keepAwake"
           title="Keep screen awake"
           subtitle="On the Dashboard while connected. Always while Log is armed."

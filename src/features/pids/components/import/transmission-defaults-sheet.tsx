@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native-css/components';
-import { ListRow } from '../../../../components/ui/list-row';
 import { Sheet } from '../../../../components/ui/sheet';
-import { Switch } from '../../../../components/ui/switch';
+import { SwitchRow } from '../../../../components/ui/switch-row';
 import { Text } from '../../../../components/ui/text';
 import { getErrorMessage } from '../../../../lib/errors';
 import { usePids } from '../../pid-list.context';
@@ -68,17 +67,12 @@ function DefaultsPicker({ onAdded }: { onAdded: () => void }): ReactElement {
     <>
       <View>
         {TRANSMISSION_DEFAULTS.map(list => (
-          <ListRow
+          <SwitchRow
             key={list.title}
             title={list.title}
             subtitle={list.description}
-            trailing={
-              <Switch
-                label={list.title}
-                isOn={selectedLists.includes(list)}
-                onChange={isSelected => setIsSelected(list, isSelected)}
-              />
-            }
+            isOn={selectedLists.includes(list)}
+            onChange={isSelected => setIsSelected(list, isSelected)}
           />
         ))}
       </View>
