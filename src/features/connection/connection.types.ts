@@ -59,3 +59,15 @@ export interface Connection {
 export function isLinkLive(state: ConnectionState): boolean {
   return state.status === 'connected' && state.linkLossCause === null;
 }
+
+/** Calls `listener` each time the link stops being live, for any reason. */
+export function onLinkDown(
+  store: Connection['store'],
+  listener: () => void
+): Unsubscribe {
+  return store.subscribe((state, previousState) => {
+    if (isLinkLive(previousState) && !isLinkLive(state)) {
+      listener();
+    }
+  });
+}

@@ -1,7 +1,7 @@
 import type { Clock } from '../../lib/clock';
 import { createEmitter, type Unsubscribe } from '../../lib/subscription';
 import { assignRoles } from '../analysis/channel-roles';
-import { isLinkLive, type Connection } from '../connection/connection.types';
+import { onLinkDown, type Connection } from '../connection/connection.types';
 import { EMPTY_READING, type Reading } from '../gauges/reading';
 import type { PidList } from '../pids/pid-list';
 import type { Pid } from '../pids/pid.types';
@@ -121,11 +121,7 @@ export function createLiveValues({
       clearValues();
     }
   });
-  connection.store.subscribe((state, previousState) => {
-    if (isLinkLive(previousState) && !isLinkLive(state)) {
-      clearValues();
-    }
-  });
+  onLinkDown(connection.store, clearValues);
   pidList.store.subscribe(() => {
     table = createReadingTable([]);
     warningTracker.clear();

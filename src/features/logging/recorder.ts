@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Clock } from '../../lib/clock';
 import type { FileService } from '../../platform/services';
-import { isLinkLive, type Connection } from '../connection/connection.types';
+import { onLinkDown, type Connection } from '../connection/connection.types';
 import type { LogRepository } from '../logs/log.repository';
 import { MAX_LOG_ROW_COUNT } from '../logs/log.types';
 import type { PidList } from '../pids/pid-list';
@@ -219,11 +219,7 @@ export function createRecorder({
   samples.onSample(handleSample);
   pidList.store.subscribe(handlePidListChange);
   connection.onUserDisconnect(() => void stop());
-  connection.store.subscribe((state, previousState) => {
-    if (isLinkLive(previousState) && !isLinkLive(state)) {
-      resetSampleSequence('linkLost');
-    }
-  });
+  onLinkDown(connection.store, () => resetSampleSequence('linkLost'));
 
   return {
     store,
